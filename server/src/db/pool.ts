@@ -1,0 +1,41 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.js';
+import { StartupError } from '../utils/startup-error.js';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+// Rows carry dates in the API's formats. The default parser turns a DATE into local midnight.
+pg.types.setTypeParser(DATE, (value) => value);
+pg.types.setTypeParser(TIMESTAMPTZ, (value) => new Date(value).toISOString());
+pg.types.setTypeParser(INT8, Number);
+
+/** Creates the connection pool and verifies that the database answers. */
+export async function openPool(config: Config, logger: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+
+  // Without listeners, a dropped connection terminates the process.
+  function logConnectionError(error: Error): void {
+    logger.warn({ err: error }, 'database connection lost');
+  }
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at DATABASE_URL (${message || code}). ` +
+        'Start PostgreSQL, or set DATABASE_URL in the environment or in server/.env.',
+    );
+  }
+  return pool;
+}

@@ -1,0 +1,11 @@
+import { queryRow, type Database } from '../../db/query.js';
+import type { QueueCounts } from './schemas.js';
+
+export function getQueueCounts(database: Database): Promise<QueueCounts> {
+  return queryRow<QueueCounts>(
+    database,
+    `SELECT (SELECT count(*) FROM watches WHERE status = 'pending_review') AS watches,
+       (SELECT count(*) FROM businesses WHERE status = 'under_review') AS businesses,
+       (SELECT count(DISTINCT target_id) FROM content_reports WHERE status = 'open') AS reports`,
+  );
+}

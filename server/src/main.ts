@@ -1,0 +1,23 @@
+import { runCommand } from './commands/run-command.js';
+import { loadVariables, parseConfig } from './config.js';
+import { openPool } from './db/pool.js';
+import { createDependencies } from './dependencies.js';
+import { createLogger } from './logger.js';
+import { runServer } from './server.js';
+import { createSmtpMailer } from './services/mailer.js';
+import { createLoggingPushService } from './services/push.js';
+
+await runCommand(async () => {
+  const config = parseConfig(loadVariables());
+  const logger = createLogger(config);
+  const pool = await openPool(config, logger);
+  const dependencies = await createDependencies({
+    config,
+    logger,
+    pool,
+    mailer: createSmtpMailer(config),
+    pushService: createLoggingPushService(pool, logger),
+    receiptVerifier: { verifyReceipt: () => null },
+  });
+  await runServer(dependencies);
+});

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { createApp } from './app.js';
+import type { Dependencies } from './dependencies.js';
+import { startJobRunner } from './jobs/runner.js';
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections, and resolves when the requests in flight have finished. */
+  close(): Promise<void>;
+}
+
+export async function startHttpServer(
+  dependencies: Dependencies,
+  entryMiddleware?: RequestHandler[],
+): Promise<HttpServer> {
+  const server = createServer(createApp(dependencies, entryMiddleware));
+  await once(server.listen(dependencies.config.PORT), 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    async close() {
+      await once(server.close(), 'close');
+    },
+  };
+}
+
+/** Serves requests and runs jobs until SIGTERM or SIGINT, then shuts down gracefully. */
+export async function runServer(
+  dependencies: Dependencies,
+  entryMiddleware?: RequestHandler[],
+): Promise<void> {
+  const { logger, pool } = dependencies;
+  const terminationSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const jobRunner = await startJobRunner(dependencies);
+  const httpServer = await startHttpServer(dependencies, entryMiddleware);
+  logger.info({ port: httpServer.port }, 'server listening');
+
+  await terminationSignal;
+  await Promise.all([httpServer.close(), jobRunner.stop()]);
+  await pool.end();
+  logger.info('server stopped');
+}
