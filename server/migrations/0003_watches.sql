@@ -20,9 +20,15 @@ CREATE TABLE watches (
 );
 CREATE UNIQUE INDEX watches_active_serial_index ON watches (brand_key, serial)
   WHERE NOT is_disputed AND status IN ('pending_review', 'verified', 'stolen', 'recovered');
-CREATE INDEX watches_owner_index ON watches (owner_id, created_at, id);
+CREATE UNIQUE INDEX watches_owner_serial_index ON watches (owner_id, brand_key, serial);
+CREATE INDEX watches_owner_time_index ON watches (owner_id, created_at, id);
 CREATE INDEX watches_review_queue_index ON watches (review_requested_at, id)
   WHERE status = 'pending_review';
+
+-- The rows of watches_active_serial_index: at most one for each brand and serial.
+CREATE VIEW active_watches AS
+  SELECT * FROM watches
+  WHERE NOT is_disputed AND status IN ('pending_review', 'verified', 'stolen', 'recovered');
 
 -- A certificate holds a copy of brand and serial, so that a revoked one still finds a theft report.
 CREATE TABLE certificates (

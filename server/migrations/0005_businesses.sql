@@ -14,10 +14,15 @@ CREATE TABLE businesses (
   ),
   reject_reason text,
   listing_paid_until date,
+  follower_count integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   review_requested_at timestamptz(3),
   verified_at timestamptz(3)
 );
+CREATE INDEX businesses_name_index ON businesses (search_name, id) WHERE status = 'verified';
+CREATE INDEX businesses_city_index ON businesses (city_key, search_name, id) WHERE status = 'verified';
+CREATE INDEX businesses_search_index ON businesses USING gin (search_name gin_trgm_ops)
+  WHERE status = 'verified';
 CREATE INDEX businesses_review_queue_index ON businesses (review_requested_at, id)
   WHERE status = 'under_review';
 
@@ -38,8 +43,17 @@ CREATE TABLE follows (
 );
 CREATE INDEX follows_business_id_index ON follows (business_id);
 
-CREATE FUNCTION get_utc_date() RETURNS date LANGUAGE sql STABLE PARALLEL SAFE
-  RETURN (now() AT TIME ZONE 'UTC')::date;
+CREATE FUNCTION update_follower_count() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    UPDATE businesses SET follower_count = follower_count + 1 WHERE id = NEW.business_id;
+  ELSE
+    UPDATE businesses SET follower_count = follower_count - 1 WHERE id = OLD.business_id;
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_follower_count AFTER INSERT OR DELETE ON follows
+  FOR EACH ROW EXECUTE FUNCTION update_follower_count();
 
 -- Every public read of a business uses this view, so expiry does not wait for the lapse job.
 CREATE VIEW listed_businesses AS

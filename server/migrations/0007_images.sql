@@ -1,6 +1,7 @@
 CREATE TABLE images (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  idempotency_key uuid,
   kind text NOT NULL,
   watch_id uuid REFERENCES watches ON DELETE CASCADE,
   business_id uuid REFERENCES businesses ON DELETE CASCADE,
@@ -16,7 +17,7 @@ CREATE TABLE images (
     OR (kind = 'story' AND story_id IS NOT NULL)
   )
 );
-CREATE INDEX images_owner_id_index ON images (owner_id);
+CREATE UNIQUE INDEX images_owner_index ON images (owner_id, idempotency_key);
 CREATE INDEX images_watch_id_index ON images (watch_id) WHERE watch_id IS NOT NULL;
 CREATE INDEX images_business_id_index ON images (business_id) WHERE business_id IS NOT NULL;
 CREATE UNIQUE INDEX images_logo_index ON images (business_id) WHERE kind = 'logo';

@@ -6,6 +6,7 @@ import {
   type ZodRequestBody,
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
+import { ledgerEventSchema } from '../src/features/ledger/schemas.js';
 import { routes } from '../src/features/routes.js';
 import type { Access } from '../src/http/authentication.js';
 import { ERROR_CATALOG } from '../src/http/errors.js';
@@ -73,7 +74,7 @@ export function buildOpenApiDocument(): ReturnType<OpenApiGeneratorV31['generate
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
   for (const { contract } of routes) registry.registerPath(describeOperation(contract));
 
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  return new OpenApiGeneratorV31([...registry.definitions, ledgerEventSchema]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Lugmark API', version: '1.0.0' },
   });

@@ -6,6 +6,7 @@ import { createLogger } from './logger.js';
 import { runServer } from './server.js';
 import { createSmtpMailer } from './services/mailer.js';
 import { createLoggingPushService } from './services/push.js';
+import { createStoreReceiptVerifier } from './services/receipts/store-verifier.js';
 
 await runCommand(async () => {
   const config = parseConfig(loadVariables());
@@ -17,7 +18,7 @@ await runCommand(async () => {
     pool,
     mailer: createSmtpMailer(config),
     pushService: createLoggingPushService(pool, logger),
-    receiptVerifier: { verifyReceipt: () => null },
+    receiptVerifier: await createStoreReceiptVerifier(config, logger),
   });
   await runServer(dependencies);
 });

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
+import { startLedgerFeed } from './features/ledger/feed.js';
 import { startJobRunner } from './jobs/runner.js';
 
 export interface HttpServer {
@@ -17,11 +18,12 @@ export async function startHttpServer(
   entryMiddleware?: RequestHandler[],
 ): Promise<HttpServer> {
   const server = createServer(createApp(dependencies, entryMiddleware));
+  const ledgerFeed = await startLedgerFeed(server, dependencies);
   await once(server.listen(dependencies.config.PORT), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
-      await once(server.close(), 'close');
+      await Promise.all([once(server.close(), 'close'), ledgerFeed.close()]);
     },
   };
 }

@@ -4,6 +4,8 @@ import type { Config } from '../config.js';
 import { StartupError } from '../utils/startup-error.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** The directory search matches "hatrwell" (0.385) to "hartwell", but not "harbour" (0.375). */
+const TYPO_SIMILARITY_THRESHOLD = 0.38;
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 // Rows carry dates in the API's formats. The default parser turns a DATE into local midnight.
@@ -18,6 +20,7 @@ export async function openPool(config: Config, logger: Logger): Promise<pg.Pool>
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    options: `-c jit=off -c pg_trgm.word_similarity_threshold=${TYPO_SIMILARITY_THRESHOLD}`,
   });
 
   // Without listeners, a dropped connection terminates the process.

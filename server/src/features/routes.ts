@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { blockRoutes } from './blocks/routes.js';
 import { brandRoutes } from './brands/routes.js';
+import { businessReviewRoutes } from './business-reviews/routes.js';
 import { businessRoutes } from './businesses/routes.js';
 import { checkRoutes } from './check/routes.js';
 import { directoryRoutes } from './directory/routes.js';
@@ -13,9 +14,11 @@ import { ledgerRoutes } from './ledger/routes.js';
 import { linkRoutes } from './links/routes.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { paymentRoutes } from './payments/routes.js';
+import { reportReviewRoutes } from './report-reviews/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { storyRoutes } from './stories/routes.js';
 import { theftRoutes } from './thefts/routes.js';
+import { watchReviewRoutes } from './watch-reviews/routes.js';
 import { watchRoutes } from './watches/routes.js';
 
 /** Express matches routes in order, so the check, which has the most traffic, comes first. */
@@ -38,4 +41,7 @@ export const routes: Route[] = [
   ...reportRoutes,
   ...blockRoutes,
   ...moderationRoutes,
+  ...watchReviewRoutes,
+  ...businessReviewRoutes,
+  ...reportReviewRoutes,
 ];

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { DatabaseUnavailableError, isForeignKeyViolation } from '../db/errors.js';
+import { renderErrorPage } from '../features/links/error-page.js';
 import { ApiError } from './errors.js';
 
 function toApiError(error: unknown): ApiError {
@@ -24,12 +25,15 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+  return (error: unknown, request, response, next) => {
     const { status, code, message, fieldErrors, retryAfterSeconds } = toApiError(error);
     if (status >= 500) logger.error({ err: error }, 'request failed');
     if (response.headersSent) return next(error);
 
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ error: { code, message, fieldErrors } });
+    response.status(status);
+    // A browser that opens a certificate or business link prefers HTML.
+    if (request.accepts('json', 'html') === 'html') response.send(renderErrorPage(message));
+    else response.json({ error: { code, message, fieldErrors } });
   };
 }

@@ -52,3 +52,10 @@ export function buildPage<Row>(
     nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url'),
   };
 }
+
+export function getCreationSortKey(row: {
+  createdAt: string;
+  id: string;
+}): z.output<typeof timeCursorSchema> {
+  return { time: row.createdAt, id: row.id };
+}

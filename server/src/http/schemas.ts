@@ -23,7 +23,7 @@ export const storableStringSchema = z
   });
 
 /** Counts code points, as `char_length` in PostgreSQL and the app's counters do. */
-function countCharacters(text: string): number {
+export function countCharacters(text: string): number {
   return [...text].length;
 }
 
@@ -33,7 +33,7 @@ interface TextRules {
   /** Defaults to 1. With 0, the empty string is valid. */
   minLength?: number;
   maxLength: number;
-  /** Multiline text keeps its inner whitespace. Otherwise each run becomes one space. */
+  /** Multiline text keeps its whitespace, but not multipart's CRLF. Otherwise a run is one space. */
   isMultiline?: boolean;
 }
 
@@ -45,7 +45,9 @@ export function createTextSchema({
   isMultiline = false,
 }: TextRules): z.ZodString {
   return storableStringSchema
-    .overwrite((text) => (isMultiline ? text : text.replace(/\s+/g, ' ')).trim())
+    .overwrite((text) =>
+      (isMultiline ? text.replaceAll('\r\n', '\n') : text.replace(/\s+/g, ' ')).trim(),
+    )
     .refine((text) => minLength === 0 || VISIBLE_CHARACTER.test(text), `Enter the ${label}.`)
     .refine(
       (text) => countCharacters(text) >= minLength,
@@ -64,3 +66,17 @@ export const searchTextSchema = createTextSchema({
   minLength: 0,
   maxLength: MAX_SEARCH_LENGTH,
 }).default('');
+
+/** Optional text that a user types. Blank text becomes null. */
+export function createOptionalTextSchema(
+  rules: Omit<TextRules, 'minLength'>,
+): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return createTextSchema({ ...rules, minLength: 0 })
+    .nullable()
+    .transform((text) => text || null)
+    .optional();
+}
+
+export const idempotencyKeySchema = idSchema.optional().meta({
+  description: 'A repeated request with the same key returns the first result and creates nothing.',
+});

@@ -1,8 +1,8 @@
 import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
-import { accountJobs } from '../features/accounts/jobs.js';
-import { alertJobs } from '../features/alerts/jobs.js';
-import { businessJobs } from '../features/businesses/jobs.js';
+import { sendResetCodeJob } from '../features/accounts/jobs.js';
+import { sendAlertsJob } from '../features/alerts/jobs.js';
+import { lapseListingsJob } from '../features/businesses/jobs.js';
 import { deleteImageFilesJob } from '../features/images/jobs.js';
 import { deleteExpiredRowsJob } from './delete-expired-rows.js';
 import type { Job } from './job.js';
@@ -15,9 +15,9 @@ const jobs: Job[] = [
   sendMailJob,
   deleteImageFilesJob,
   deleteExpiredRowsJob,
-  ...accountJobs,
-  ...alertJobs,
-  ...businessJobs,
+  sendResetCodeJob,
+  sendAlertsJob,
+  lapseListingsJob,
 ];
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {

@@ -45,3 +45,25 @@ export function findSessionUser(database: Database, token: string): Promise<Sess
     [hashToken(token), RECENT_AUTHENTICATION_WINDOW],
   );
 }
+
+export function markSessionAuthenticated(database: Database, sessionId: string): Promise<void> {
+  return executeStatement(database, 'UPDATE sessions SET authenticated_at = now() WHERE id = $1', [
+    sessionId,
+  ]);
+}
+
+export function deleteSession(database: Database, sessionId: string): Promise<void> {
+  return executeStatement(database, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export function deleteUserSessions(
+  database: Database,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  return executeStatement(
+    database,
+    'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2',
+    [userId, exceptSessionId],
+  );
+}

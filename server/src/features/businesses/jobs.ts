@@ -1,3 +1,8 @@
-import type { Job } from '../../jobs/job.js';
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job.js';
+import { markExpiredListingsLapsed } from './queries.js';
 
-export const businessJobs: Job[] = [];
+export const lapseListingsJob = defineJob(
+  { name: 'lapse_listings', payloadSchema: z.object({}), schedule: '5 0 * * *' },
+  (_payload, { pool }) => markExpiredListingsLapsed(pool),
+);

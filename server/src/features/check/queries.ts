@@ -7,7 +7,6 @@ export interface OpenReport {
   model: string;
   stolenOn: string;
   region: string;
-  /** ISO 8601 with the database session's UTC offset. */
   reportedAt: string;
 }
 
@@ -40,7 +39,7 @@ export interface CheckLoaders {
 /** Expects a relation `subject` with the columns `brand_key` and `serial`. */
 const OPEN_REPORT_JSON = `(
   SELECT json_build_object('id', id, 'brand', brand, 'model', model, 'stolenOn', stolen_on,
-    'region', region, 'reportedAt', reported_at)
+    'region', region, 'reportedAt', format_timestamp(reported_at))
   FROM theft_reports
   WHERE brand_key = subject.brand_key AND serial = subject.serial AND closed_at IS NULL
 )`;

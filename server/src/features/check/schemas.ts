@@ -44,11 +44,9 @@ export const checkResultSchema = z
       .boolean()
       .nullable()
       .meta({ description: 'Null unless a serial is compared with an existing certificate.' }),
-    hasSimilarStolenSerial: z
-      .boolean()
-      .meta({
-        description: 'An open report differs from the serial only by O/0, I/1 or leading zeros.',
-      }),
+    hasSimilarStolenSerial: z.boolean().meta({
+      description: 'An open report differs from the serial only by O/0, I/1 or leading zeros.',
+    }),
     isBrandUnlisted: z.boolean(),
     brandSuggestions: z.array(z.string()),
   })

@@ -17,7 +17,7 @@ function getWatchState(
     return {
       result: 'stolen',
       watch: { brand, model, serialMasked },
-      theftReport: { id, stolenOn, region, reportedAt: new Date(reportedAt).toISOString() },
+      theftReport: { id, stolenOn, region, reportedAt },
     };
   }
   if (registeredWatch) {

@@ -15,3 +15,9 @@ export const imageSchema = z
   })
   .meta({ id: 'Image' });
 export type Image = z.output<typeof imageSchema>;
+
+/** The path parameters of an image under its watch or business. */
+export const childImageParamsSchema = z.object({ id: idSchema, imageId: idSchema });
+
+// `imageSchema.nullable()` would generate an `allOf` that null does not satisfy.
+export const nullableImageSchema = z.union([imageSchema, z.null()]);

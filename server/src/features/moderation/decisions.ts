@@ -3,8 +3,12 @@ import { ApiError } from '../../http/errors.js';
 import { enqueueUserMail } from '../../jobs/send-mail.js';
 import type { MailContent } from '../../services/mailer.js';
 
-export interface Decision {
+export interface ReviewKey {
   moderatorId: string;
+  targetId: string;
+}
+
+export interface Decision extends ReviewKey {
   action:
     | 'approve_watch'
     | 'reject_watch'
@@ -16,7 +20,6 @@ export interface Decision {
     | 'remove_content'
     | 'dismiss_reports'
     | 'suspend_account';
-  targetId: string;
   /** The owner or author of the target. Null for a theft report of a deleted account. */
   affectedUserId: string | null;
   /** Appended to `mail.text`. An approval has none. */
@@ -24,14 +27,17 @@ export interface Decision {
   mail: MailContent;
 }
 
-/**
- * Writes `decision` to the audit log and mails it to the affected user. It throws if the moderator
- * is the affected user, which rolls back the whole decision.
- */
+export function getReviewKey(input: { params: { id: string }; user: { id: string } }): ReviewKey {
+  return { moderatorId: input.user.id, targetId: input.params.id };
+}
+
+export function assertNoConflictOfInterest(moderatorId: string, affectedUserId: string): void {
+  if (moderatorId === affectedUserId) throw new ApiError('conflict_of_interest');
+}
+
+/** Writes `decision` to the audit log and mails it to the affected user. */
 export async function recordDecision(transaction: Transaction, decision: Decision): Promise<void> {
   const { moderatorId, action, targetId, affectedUserId, reason, mail } = decision;
-  if (moderatorId === affectedUserId) throw new ApiError('conflict_of_interest');
-
   await executeStatement(
     transaction,
     'INSERT INTO audit_log (moderator_id, action, target_id, reason) VALUES ($1, $2, $3, $4)',

@@ -1,0 +1,57 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const RECONNECT_DELAY_MS = 1_000;
+const CONNECTION_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
+interface ChannelListenerOptions {
+  databaseUrl: string;
+  channel: string;
+  logger: Logger;
+  onNotification: (payload: string) => void;
+  /** Notifications sent while the connection was down are lost. */
+  onReconnect: () => void;
+}
+
+/** Runs LISTEN on a dedicated connection. pg does not reconnect a client, so this does. */
+export async function startChannelListener(
+  options: ChannelListenerOptions,
+): Promise<{ close(): Promise<void> }> {
+  const { databaseUrl, channel, logger, onNotification, onReconnect } = options;
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isClosed = false;
+
+  function scheduleReconnect(error: Error): void {
+    if (isClosed || reconnectTimer) return;
+    logger.warn({ err: error, channel }, 'LISTEN connection lost');
+    void client.end();
+    reconnectTimer = setTimeout(() => {
+      reconnectTimer = undefined;
+      openConnection().then(onReconnect, scheduleReconnect);
+    }, RECONNECT_DELAY_MS);
+  }
+
+  async function openConnection(): Promise<void> {
+    client = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
+    client.on('error', scheduleReconnect);
+    client.on('notification', ({ payload = '' }) => onNotification(payload));
+    await client.connect();
+    await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+  }
+
+  await openConnection();
+  return {
+    async close() {
+      isClosed = true;
+      clearTimeout(reconnectTimer);
+      await client.end();
+    },
+  };
+}
