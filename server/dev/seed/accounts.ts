@@ -1,36 +1,27 @@
-import type { Dependencies } from '../../src/dependencies.js';
-import { createUser, type FactoryUser } from '../factories/users.js';
+import { executeStatement, type Transaction } from '../../src/db/query.js';
+import { createUser } from '../factories/users.js';
+import { getRequiredValue, type SeedAccounts, type SeedContext } from './context.js';
+import { BLOCKS, FORUM_HANDLES, TEST_LOGINS } from './data/accounts.js';
 
-/** The test logins that dev/README.md lists. */
-export interface SeedAccounts {
-  /** Has no watches, business or posts. */
-  member: FactoryUser;
-  /** Has a watch in every status. */
-  owner: FactoryUser;
-  /** Runs the verified business Hartwell Vintage. */
-  dealer: FactoryUser;
-  /** Has a business under review. */
-  applicant: FactoryUser;
-  moderator: FactoryUser;
+export function buildEmail(localPart: string): string {
+  return `${localPart}@lugmark.test`;
 }
 
-export async function seedAccounts({ pool }: Dependencies): Promise<SeedAccounts> {
-  return {
-    member: await createUser(pool, { email: 'member@lugmark.test', displayName: 'Noor Haddad' }),
-    owner: await createUser(pool, { email: 'owner@lugmark.test', displayName: 'Elena Marsh' }),
-    dealer: await createUser(pool, {
-      email: 'dealer@lugmark.test',
-      displayName: 'Tom Hartwell',
-      role: 'business',
-    }),
-    applicant: await createUser(pool, {
-      email: 'applicant@lugmark.test',
-      displayName: 'Inês Carvalho',
-    }),
-    moderator: await createUser(pool, {
-      email: 'moderator@lugmark.test',
-      displayName: 'Sam Okafor',
-      role: 'moderator',
-    }),
-  };
+export async function seedAccounts(transaction: Transaction): Promise<SeedAccounts> {
+  const forumMembers = FORUM_HANDLES.map((handle) => ({ key: handle, displayName: handle }));
+  const accounts: SeedAccounts = new Map();
+  for (const { key, ...options } of [...TEST_LOGINS, ...forumMembers]) {
+    accounts.set(key, await createUser(transaction, { ...options, email: buildEmail(key) }));
+  }
+  return accounts;
+}
+
+export async function seedBlocks({ transaction, accounts }: SeedContext): Promise<void> {
+  for (const { blocker, blocked } of BLOCKS) {
+    await executeStatement(
+      transaction,
+      'INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2)',
+      [getRequiredValue(accounts, blocker).id, getRequiredValue(accounts, blocked).id],
+    );
+  }
 }
