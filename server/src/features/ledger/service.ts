@@ -7,17 +7,24 @@ import { getSerialError, normalizeSerial } from '../serials/serial.js';
 import { findLedgerEntryBySerial, listLedgerEntries, type SearchTerm } from './queries.js';
 import type { LedgerEntry, LedgerQuery } from './schemas.js';
 
-function findListedBrandKey(brandCatalog: BrandCatalog, text: string): string | null {
-  const brand = brandCatalog.resolveBrand(text);
-  return brand.isListed ? brand.key : null;
-}
+const MAX_BRAND_WORD_COUNT = 5;
 
-/** A brand alias can be the whole text ("Lange & Soehne") or one word of it ("AP royal"). */
+/** Any run of words can be a brand alias: "AP royal", "Lange & Soehne Datograph". */
 function parseSearchTerms(brandCatalog: BrandCatalog, searchText: string): SearchTerm[] {
-  const textBrandKey = findListedBrandKey(brandCatalog, searchText);
+  const words = normalizeSearchText(searchText.replaceAll('&', ' and ')).split(' ');
+  const brandKeysByWord = new Map<string, string>();
+  // Longer runs come last, so that Grand Seiko replaces Seiko.
+  for (let wordCount = 1; wordCount <= MAX_BRAND_WORD_COUNT; wordCount += 1) {
+    for (let startIndex = 0; startIndex + wordCount <= words.length; startIndex += 1) {
+      const runWords = words.slice(startIndex, startIndex + wordCount);
+      const brand = brandCatalog.resolveBrand(runWords.join(' '));
+      if (brand.isListed) runWords.forEach((word) => brandKeysByWord.set(word, brand.key));
+    }
+  }
+
   return splitSearchWords(searchText).map((word) => ({
     word,
-    brandKey: textBrandKey ?? findListedBrandKey(brandCatalog, word),
+    brandKey: brandKeysByWord.get(word) ?? null,
   }));
 }
 
@@ -40,6 +47,8 @@ export async function searchLedger(
     // The model filter does not apply: a wrong model must not hide a stolen watch.
     isSerialLookup ? findLedgerEntryBySerial(pool, brandKey, serial) : null,
   ]);
-  // The text search cannot find the same entry, because a model never contains its own serial.
-  return serialMatch ? { ...page, items: [serialMatch, ...page.items] } : page;
+  if (serialMatch === null) return page;
+
+  const otherEntries = page.items.filter((entry) => entry.id !== serialMatch.id);
+  return { ...page, items: [serialMatch, ...otherEntries] };
 }
