@@ -37,7 +37,10 @@ export function reportTheft(
 ): Promise<Watch> {
   return changeOwnWatch(dependencies, key, async (transaction, watch) => {
     // A retry after a lost response succeeds without a second report or alert.
-    if (watch.theftReport) return;
+    if (watch.theftReport) {
+      if (body.policeRef) await updatePoliceRef(transaction, watch.id, body.policeRef);
+      return;
+    }
 
     const status = getNextStatus(WATCH_TRANSITIONS.reportStolen, watch.status);
     assertSerialAbsent(watch.serial, { region: body.region });
