@@ -10,6 +10,7 @@ export interface ReviewKey {
 
 export interface Decision extends ReviewKey {
   action:
+    | 'correct_watch_brand'
     | 'approve_watch'
     | 'reject_watch'
     | 'revoke_registration'

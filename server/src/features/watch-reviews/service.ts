@@ -25,6 +25,16 @@ function withReviewedWatch(
   });
 }
 
+/** The default message of `duplicate_watch` addresses the owner. */
+function rethrowErrorForModerator(error: unknown): never {
+  if (error instanceof ApiError && error.code === 'duplicate_watch') {
+    throw new ApiError('duplicate_watch', {
+      message: 'This owner already has a watch with this brand and serial.',
+    });
+  }
+  throw error;
+}
+
 export function correctWatchBrand(
   dependencies: Dependencies,
   key: ReviewKey,
@@ -35,9 +45,20 @@ export function correctWatchBrand(
 
   return withReviewedWatch(dependencies, key, async (transaction, watch) => {
     assertTransitionAllowed(WATCH_TRANSITIONS.correctBrand, watch.status);
+    if (brand.key === watch.brandKey) return;
+
     const correctedWatch = { ...watch, brandKey: brand.key, brand: brand.name };
     const isDisputed = await isSerialClaimed(transaction, correctedWatch);
-    await updateWatch(transaction, { ...correctedWatch, isDisputed });
+    await updateWatch(transaction, { ...correctedWatch, isDisputed }).catch(
+      rethrowErrorForModerator,
+    );
+    await recordDecision(transaction, {
+      ...key,
+      action: 'correct_watch_brand',
+      affectedUserId: watch.ownerId,
+      reason: `The brand was entered as “${watch.brand}” instead of “${brand.name}”.`,
+      mail: buildWatchMail('brandCorrected', correctedWatch),
+    });
   });
 }
 

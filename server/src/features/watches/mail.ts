@@ -4,6 +4,10 @@ import { maskSerial } from '../serials/serial.js';
 import type { WatchFields } from './queries.js';
 
 const WATCH_MAIL = {
+  brandCorrected: {
+    subject: 'The brand of your watch was corrected',
+    text: 'A moderator changed it during the review, so that buyers find the watch in a check.',
+  },
   approved: { subject: 'Your watch is verified', text: 'Its certificate is ready in My Watches.' },
   rejected: {
     subject: 'We couldn’t verify your watch',
