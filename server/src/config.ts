@@ -9,6 +9,10 @@ const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(12),
+  // A request can wait once for a connection and once for a statement; the app waits 15 s.
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().positive().default(7_000),
+  // The address to listen on. Unset means every interface.
+  LISTEN_ADDRESS: z.string().optional(),
   PORT: z.string().pipe(z.coerce.number<string>().int().min(0).max(65535)),
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   STORAGE_DIRECTORY: z.string().min(1),

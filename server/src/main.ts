@@ -1,6 +1,7 @@
 import { runCommand } from './commands/run-command.js';
 import { loadVariables, parseConfig } from './config.js';
-import { openPool } from './db/pool.js';
+import { assertDatabaseMigrated } from './db/migration-status.js';
+import { openServerPool } from './db/pool.js';
 import { createDependencies } from './dependencies.js';
 import { createLogger } from './logger.js';
 import { runServer } from './server.js';
@@ -11,7 +12,8 @@ import { createStoreReceiptVerifier } from './services/receipts/store-verifier.j
 await runCommand(async () => {
   const config = parseConfig(loadVariables());
   const logger = createLogger(config);
-  const pool = await openPool(config, logger);
+  const pool = await openServerPool(config, logger);
+  await assertDatabaseMigrated(pool);
   const dependencies = await createDependencies({
     config,
     logger,

@@ -1,12 +1,10 @@
-import { fileURLToPath } from 'node:url';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 import { createJobLogger } from '../jobs/logger.js';
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migration-status.js';
 import { openPool } from './pool.js';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations of the job queue and of the application. */
 export async function migrateDatabase(config: Config, logger: Logger): Promise<void> {
@@ -16,7 +14,7 @@ export async function migrateDatabase(config: Config, logger: Logger): Promise<v
   await runMigrations({
     databaseUrl: config.DATABASE_URL,
     dir: MIGRATIONS_DIRECTORY,
-    migrationsTable: 'migrations',
+    migrationsTable: MIGRATIONS_TABLE,
     direction: 'up',
     singleTransaction: true,
     advisoryLockMode: 'wait',

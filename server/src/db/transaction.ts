@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { rethrowDatabaseError } from './errors.js';
+import { DatabaseUnavailableError, rethrowDatabaseError } from './errors.js';
 import { executeStatement, type Transaction } from './query.js';
 
 /**
@@ -18,9 +18,13 @@ export async function withTransaction<Result>(
     await executeStatement(client, 'COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // ROLLBACK would queue behind a statement that timed out. Closing the connection rolls back.
+    isConnectionBroken = error instanceof DatabaseUnavailableError;
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);

@@ -8,7 +8,7 @@ import { getDatabaseUrl } from '../../dev/databases.js';
 import { createFakePushService } from '../../dev/fakes/push.js';
 import { fakeReceiptVerifier } from '../../dev/fakes/receipt-verifier.js';
 import type { Variables } from '../../src/config.js';
-import { openPool } from '../../src/db/pool.js';
+import { openServerPool } from '../../src/db/pool.js';
 import { createDependencies, type Dependencies } from '../../src/dependencies.js';
 import { createRunnerOptions } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/logger.js';
@@ -29,6 +29,7 @@ export async function startTestServer(databaseName: string, options: TestServerO
   const config = loadDevConfig({
     DATABASE_URL: getDatabaseUrl(databaseName),
     DATABASE_POOL_SIZE: '5',
+    LISTEN_ADDRESS: '127.0.0.1',
     PORT: '0',
     PUBLIC_URL: 'https://lugmark.test',
     STORAGE_DIRECTORY: storageDirectory,
@@ -39,7 +40,7 @@ export async function startTestServer(databaseName: string, options: TestServerO
   const sentMail: (MailContent & { recipient: string })[] = [];
   const pushService = createFakePushService();
   const logger = createLogger(config, { write: (line) => logLines.push(line) });
-  const pool = await openPool(config, logger);
+  const pool = await openServerPool(config, logger);
   const dependencies = await createDependencies({
     config,
     logger,
