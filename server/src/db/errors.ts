@@ -4,6 +4,7 @@ import pg from 'pg';
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 export class DatabaseUnavailableError extends Error {}
 
@@ -25,4 +26,8 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }

@@ -7,7 +7,8 @@ export function getClientAddress({ ip = '' }: Pick<Request, 'ip'>): string {
   if (isIPv4(ip)) return ip;
   if (!isIPv6(ip)) return 'unknown';
 
-  const address = ipaddr.IPv6.parse(ip);
+  // ipaddr.js rejects some zone ids that Node accepts, such as `%br-lan`.
+  const address = ipaddr.IPv6.parse(ip.replace(/%.*/, ''));
   if (address.isIPv4MappedAddress()) return address.toIPv4Address().toString();
-  return ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`).toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
 }

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { DatabaseUnavailableError, isForeignKeyViolation } from '../db/errors.js';
+import { DatabaseUnavailableError, isDeadlock, isForeignKeyViolation } from '../db/errors.js';
 import { renderErrorPage } from '../features/links/error-page.js';
 import { ApiError } from './errors.js';
 
@@ -9,6 +9,8 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof DatabaseUnavailableError) return new ApiError('service_unavailable');
   // A concurrent request deleted the row that this request refers to.
   if (isForeignKeyViolation(error)) return new ApiError('not_found');
+  // A cascading delete locks rows in another order than a write to one of them does.
+  if (isDeadlock(error)) return new ApiError('invalid_transition');
 
   // Express and body-parser set `status`. Their messages quote the input, so they are not used.
   const { status, type } = error as { status?: number; type?: string };

@@ -4,6 +4,8 @@ import { idSchema, timestampSchema } from './schemas.js';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
+/** ISO 8601 allows any number of fractional digits. PostgreSQL rejects a long value. */
+const MAX_TIMESTAMP_LENGTH = 30;
 
 export interface Page<Item> {
   items: Item[];
@@ -17,7 +19,10 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
 /** The sort key of a list that is ordered by a timestamp and an id. */
-export const timeCursorSchema = z.object({ time: timestampSchema, id: idSchema });
+export const timeCursorSchema = z.object({
+  time: timestampSchema.max(MAX_TIMESTAMP_LENGTH),
+  id: idSchema,
+});
 
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,

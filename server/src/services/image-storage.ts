@@ -42,9 +42,16 @@ export function createImageStorage(storageDirectory: string): ImageStorage {
     }
   }
 
-  return {
-    writeImage,
-    readImage: (storagePath, size) => readFile(getFilePath(storagePath, size)),
-    deleteImage,
-  };
+  async function readImage(storagePath: string, size: ImageSize): Promise<Buffer> {
+    try {
+      return await readFile(getFilePath(storagePath, size));
+    } catch (error) {
+      throw new ApiError('storage_unavailable', {
+        message: 'We couldn’t load this photo. Try again shortly.',
+        cause: error,
+      });
+    }
+  }
+
+  return { writeImage, readImage, deleteImage };
 }
