@@ -1,6 +1,9 @@
 import nodemailer from 'nodemailer';
 import type { Config } from '../config.js';
 
+/** nodemailer waits up to 10 minutes by default, during which mail jobs would delay alerts. */
+const SMTP_TIMEOUT_MS = 15_000;
+
 export interface MailContent {
   subject: string;
   /** Plain text. Mail has no HTML part, so users' text needs no escaping. */
@@ -12,7 +15,12 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(config: Config): Mailer {
-  const transport = nodemailer.createTransport(config.SMTP_URL);
+  const transport = nodemailer.createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     async sendMail(recipient, { subject, text }) {
       try {
