@@ -1,0 +1,116 @@
+/**
+ * `member` and `suspended` own the resource in the request. `otherOwner`, `business` and
+ * `moderator` send a request that refers to another member's resource.
+ */
+export type Role = 'visitor' | 'member' | 'suspended' | 'otherOwner' | 'business' | 'moderator';
+type Outcomes = Record<Role, 'allowed' | 401 | 403 | 404 | 409>;
+
+const EVERYONE: Outcomes = {
+  visitor: 'allowed',
+  member: 'allowed',
+  suspended: 'allowed',
+  otherOwner: 'allowed',
+  business: 'allowed',
+  moderator: 'allowed',
+};
+const SIGNED_IN: Outcomes = { ...EVERYONE, visitor: 401 };
+const NOT_SUSPENDED: Outcomes = { ...SIGNED_IN, suspended: 403 };
+const OWNER_ONLY: Outcomes = { ...SIGNED_IN, otherOwner: 404, business: 404, moderator: 404 };
+const MODERATOR_ONLY: Outcomes = {
+  ...SIGNED_IN,
+  member: 403,
+  suspended: 403,
+  otherOwner: 403,
+  business: 403,
+};
+
+export const AUTHORIZATION_TABLE: Record<string, Outcomes> = {
+  checkWatch: EVERYONE,
+  getLiveness: EVERYONE,
+  getReadiness: EVERYONE,
+  searchLedger: EVERYONE,
+  listLedgerBrands: EVERYONE,
+  listLedgerModels: EVERYONE,
+  getLedgerEntry: EVERYONE,
+  searchDirectory: EVERYONE,
+  listCities: EVERYONE,
+  getListing: EVERYONE,
+  listBrands: EVERYONE,
+  getCertificatePage: EVERYONE,
+  getBusinessPage: EVERYONE,
+  getAppleAssociation: EVERYONE,
+  getAndroidAssetLinks: EVERYONE,
+  createAccount: EVERYONE,
+  createSession: EVERYONE,
+  requestPasswordReset: EVERYONE,
+  confirmPasswordReset: EVERYONE,
+  listThreads: EVERYONE,
+  getThread: EVERYONE,
+  listComments: EVERYONE,
+  listStories: EVERYONE,
+
+  reauthenticateUser: SIGNED_IN,
+  changePassword: SIGNED_IN,
+  deleteSession: SIGNED_IN,
+  getCurrentUser: SIGNED_IN,
+  updateCurrentUser: SIGNED_IN,
+  deleteAccount: SIGNED_IN,
+  registerPushToken: SIGNED_IN,
+  listWatches: SIGNED_IN,
+  createWatch: SIGNED_IN,
+  listOwnBusinesses: SIGNED_IN,
+  followBusiness: SIGNED_IN,
+  unfollowBusiness: SIGNED_IN,
+  createReport: SIGNED_IN,
+  listBlockedAccounts: SIGNED_IN,
+  blockAccount: SIGNED_IN,
+  unblockAccount: SIGNED_IN,
+  createBusiness: { ...SIGNED_IN, business: 409 },
+
+  createThread: NOT_SUSPENDED,
+  createComment: NOT_SUSPENDED,
+  // The listing gives the right to post. Here `member` and `suspended` own one.
+  createStory: { ...NOT_SUSPENDED, otherOwner: 403, moderator: 403 },
+
+  getImage: { ...OWNER_ONLY, visitor: 404, moderator: 'allowed' },
+  getWatch: OWNER_ONLY,
+  updateWatch: OWNER_ONLY,
+  deleteWatch: OWNER_ONLY,
+  addProof: OWNER_ONLY,
+  deleteProof: OWNER_ONLY,
+  submitWatch: OWNER_ONLY,
+  reportTheft: OWNER_ONLY,
+  setPoliceRef: OWNER_ONLY,
+  markWatchRecovered: OWNER_ONLY,
+  confirmRecovery: OWNER_ONLY,
+  updateBusiness: OWNER_ONLY,
+  submitApplication: OWNER_ONLY,
+  addDocument: OWNER_ONLY,
+  deleteDocument: OWNER_ONLY,
+  replaceLogo: OWNER_ONLY,
+  deleteLogo: OWNER_ONLY,
+  recordPayment: OWNER_ONLY,
+  deleteThread: OWNER_ONLY,
+  deleteComment: OWNER_ONLY,
+  deleteStory: OWNER_ONLY,
+
+  closeTheftReport: MODERATOR_ONLY,
+  getQueueCounts: MODERATOR_ONLY,
+  listWatchReviews: MODERATOR_ONLY,
+  getWatchReview: MODERATOR_ONLY,
+  compareProofSerial: MODERATOR_ONLY,
+  correctWatchBrand: MODERATOR_ONLY,
+  approveWatch: MODERATOR_ONLY,
+  rejectWatch: MODERATOR_ONLY,
+  revokeRegistration: MODERATOR_ONLY,
+  listBusinessReviews: MODERATOR_ONLY,
+  getBusinessReview: MODERATOR_ONLY,
+  approveBusiness: MODERATOR_ONLY,
+  rejectBusiness: MODERATOR_ONLY,
+  listReportReviews: MODERATOR_ONLY,
+  getReportReview: MODERATOR_ONLY,
+  dismissReports: MODERATOR_ONLY,
+  removeReportedPost: MODERATOR_ONLY,
+  suspendAccount: MODERATOR_ONLY,
+  revokeVerification: MODERATOR_ONLY,
+};
