@@ -1,7 +1,7 @@
 import cors from 'cors';
 import { runCommand } from '../src/commands/run-command.js';
 import { migrateDatabase } from '../src/db/migrations.js';
-import { openPool } from '../src/db/pool.js';
+import { openServerPool } from '../src/db/pool.js';
 import { createDependencies } from '../src/dependencies.js';
 import { createLogger } from '../src/logger.js';
 import { runServer } from '../src/server.js';
@@ -21,7 +21,7 @@ await runCommand(async () => {
   const dependencies = await createDependencies({
     config,
     logger,
-    pool: await openPool(config, logger),
+    pool: await openServerPool(config, logger),
     mailer: terminalMailer,
     pushService: createFakePushService(),
     receiptVerifier: fakeReceiptVerifier,

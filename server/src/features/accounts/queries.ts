@@ -1,4 +1,10 @@
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+  type Transaction,
+} from '../../db/query.js';
 import type { User, UserUpdateBody } from './schemas.js';
 
 const USER_COLUMNS = `id, email, display_name AS "displayName", role, push_opt_in AS "pushOptIn",
@@ -7,7 +13,7 @@ const USER_COLUMNS = `id, email, display_name AS "displayName", role, push_opt_i
     THEN json_build_object('endsAt', format_timestamp(suspended_until), 'reason', suspension_reason)
   END AS suspension`;
 
-interface Credentials {
+export interface Credentials {
   userId: string;
   passwordHash: string;
 }
@@ -30,6 +36,19 @@ export function findCredentialsById(
   userId: string,
 ): Promise<Credentials | null> {
   return queryOptionalRow(database, `${SELECT_CREDENTIALS} WHERE id = $1`, [userId]);
+}
+
+/** Locks the user's row. Returns false if the password has changed since `credentials` was read. */
+export async function lockCredentials(
+  transaction: Transaction,
+  { userId, passwordHash }: Credentials,
+): Promise<boolean> {
+  const rows = await queryRows(
+    transaction,
+    'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE',
+    [userId, passwordHash],
+  );
+  return rows.length > 0;
 }
 
 /** Returns null if `email` already has an account. */

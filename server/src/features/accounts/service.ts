@@ -11,7 +11,9 @@ import {
   findCredentialsById,
   findUser,
   insertUser,
+  lockCredentials,
   updatePasswordHash,
+  type Credentials,
 } from './queries.js';
 import type { LoginBody, PasswordChangeBody, Session, SignupBody } from './schemas.js';
 import { hashSecret, verifySecret } from './secret-hash.js';
@@ -57,21 +59,35 @@ export async function authenticateUser(
 
   await rateLimits.failedLoginsPerAddress.refundPoint(clientAddress);
   await rateLimits.failedLoginsPerEmail.refundPoint(emailKey);
-  return startSession(pool, credentials.userId);
+  return withTransaction(pool, async (transaction) => {
+    // A reset that committed during `verifySecret` must not leave a session of the old password.
+    if (!(await lockCredentials(transaction, credentials)))
+      throw new ApiError('invalid_credentials');
+    return startSession(transaction, credentials.userId);
+  });
 }
 
-export async function reauthenticateUser(
+async function verifyPassword(
   { pool, rateLimits }: Dependencies,
   user: SessionUser,
   password: string,
-): Promise<void> {
+): Promise<Credentials> {
   await rateLimits.wrongPasswords.consumePoint(user.id);
   const credentials = await findCredentialsById(pool, user.id);
-  if (!(await verifySecret(credentials?.passwordHash, password)))
-    throw new ApiError('wrong_password');
+  const isPasswordCorrect = await verifySecret(credentials?.passwordHash, password);
+  if (credentials === null || !isPasswordCorrect) throw new ApiError('wrong_password');
 
   await rateLimits.wrongPasswords.refundPoint(user.id);
-  await markSessionAuthenticated(pool, user.sessionId);
+  return credentials;
+}
+
+export async function reauthenticateUser(
+  dependencies: Dependencies,
+  user: SessionUser,
+  password: string,
+): Promise<void> {
+  await verifyPassword(dependencies, user, password);
+  await markSessionAuthenticated(dependencies.pool, user.sessionId);
 }
 
 export async function changePassword(
@@ -79,10 +95,12 @@ export async function changePassword(
   user: SessionUser,
   { currentPassword, newPassword }: PasswordChangeBody,
 ): Promise<void> {
-  await reauthenticateUser(dependencies, user, currentPassword);
+  const credentials = await verifyPassword(dependencies, user, currentPassword);
   const passwordHash = await hashSecret(newPassword);
   await withTransaction(dependencies.pool, async (transaction) => {
+    if (!(await lockCredentials(transaction, credentials))) throw new ApiError('wrong_password');
     await updatePasswordHash(transaction, user.id, passwordHash);
+    await markSessionAuthenticated(transaction, user.sessionId);
     await deleteUserSessions(transaction, user.id, user.sessionId);
     await enqueueUserMail(transaction, user.id, PASSWORD_CHANGED_MAIL);
   });
