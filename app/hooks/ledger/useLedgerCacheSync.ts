@@ -1,0 +1,71 @@
+import { useQueryClient, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { CheckResult, LedgerEntry, LedgerEvent } from '@/app/api/schema';
+import { queryKeys } from '@/app/hooks/queryKeys';
+import { updatePagedItems } from '@/app/hooks/ui/usePagedQuery';
+import { toComparisonKey } from '@/app/utils/text';
+
+/** A filtered refetch can count toward the lookup limit, so a burst of events causes only one. */
+const REFETCH_DELAY_MS = 1_500;
+
+/** `invalidateQueries` alone would keep a first request that started before the event. */
+async function restartQueries(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Many serials share a mask, so a match only triggers a new check. The server decides the result. */
+function mayAffectCheck(entry: LedgerEntry, check: CheckResult | undefined): boolean {
+  if (!check) return true;
+  if (toComparisonKey(check.query.brand ?? '') !== toComparisonKey(entry.brand)) return false;
+  // The result for a revoked certificate has no masked serial.
+  return (
+    check.certificate?.revoked === true ||
+    [check.query.serialMasked, check.watch?.serialMasked].includes(entry.serialMasked)
+  );
+}
+
+function applyEvent(queryClient: QueryClient, event: LedgerEvent): void {
+  if (event.type === 'resync') {
+    void restartQueries(queryClient, { queryKey: queryKeys.ledger });
+    void restartQueries(queryClient, { queryKey: queryKeys.check });
+    return;
+  }
+
+  const { entry } = event;
+  if (event.type === 'reported') {
+    updatePagedItems<LedgerEntry>(queryClient, queryKeys.unfilteredLedger, (items, pageIndex) =>
+      pageIndex === 0 ? [entry, ...items] : items,
+    );
+  } else {
+    updatePagedItems<LedgerEntry>(queryClient, queryKeys.ledgerLists, (items) =>
+      items.filter((item) => item.id !== entry.id),
+    );
+    void restartQueries(queryClient, { queryKey: [...queryKeys.ledgerEntry, entry.id] });
+  }
+  for (const [queryKey, check] of queryClient.getQueriesData<CheckResult>({
+    queryKey: queryKeys.check,
+  })) {
+    if (mayAffectCheck(entry, check)) void restartQueries(queryClient, { queryKey });
+  }
+}
+
+/** Returns a function that applies ledger events to the loaded ledger and to open check results. */
+export function useLedgerCacheSync(): (events: LedgerEvent[]) => void {
+  const queryClient = useQueryClient();
+  const refetchTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(refetchTimer.current), []);
+
+  return (events) => {
+    // A response that is in flight would overwrite the entries that the events change.
+    const isListFetching = queryClient.isFetching({ queryKey: queryKeys.unfilteredLedger }) > 0;
+    for (const event of events) applyEvent(queryClient, event);
+    if (isListFetching) void restartQueries(queryClient, { queryKey: queryKeys.unfilteredLedger });
+
+    if (!events.some((event) => event.type === 'reported')) return;
+    refetchTimer.current ??= setTimeout(() => {
+      refetchTimer.current = undefined;
+      void restartQueries(queryClient, { queryKey: queryKeys.filteredLedger });
+    }, REFETCH_DELAY_MS);
+  };
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useColors } from '@/app/styles';
+
+/** Pull to refresh. The spinner shows for a pull only, not for a background refetch. */
+export function useRefreshControl(
+  onRefresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.accentText}
+        colors={[colors.accentText]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}

@@ -1,0 +1,22 @@
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import { hasErrorCode } from '@/app/api/errors';
+
+export interface Resource<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** A query for one resource. Its data survives a failed refetch, unless the resource is gone. */
+export function useResource<Data>(
+  queryKey: QueryKey,
+  fetchData: () => Promise<Data>,
+  options: Pick<UseQueryOptions<Data>, 'enabled'> = {},
+): Resource<Data> {
+  const { data, error, refetch } = useQuery({ queryKey, queryFn: fetchData, ...options });
+  return {
+    data: hasErrorCode(error, 'not_found') ? undefined : data,
+    error,
+    refetch: () => refetch(),
+  };
+}

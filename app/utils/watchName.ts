@@ -1,0 +1,3 @@
+export function getWatchName({ brand, model }: { brand: string; model: string }): string {
+  return `${brand} ${model}`;
+}
