@@ -60,10 +60,11 @@ function listSerialRecords(
                (SELECT count(*) > 0 FROM theft_reports
                 WHERE brand_key = subject.brand_key AND closed_at IS NULL
                   AND fold_serial(serial) = fold_serial(subject.serial)) AS "hasSimilarStolenSerial"
-             FROM unnest($1::text[], $2::text[]) WITH ORDINALITY subject (brand_key, serial, ordinal)
+             FROM ROWS FROM (json_to_recordset($1) AS ("brandKey" text, serial text))
+               WITH ORDINALITY subject (brand_key, serial, ordinal)
              ORDER BY ordinal`,
     },
-    [keys.map((key) => key.brandKey), keys.map((key) => key.serial)],
+    [JSON.stringify(keys)],
   );
 }
 
@@ -81,9 +82,9 @@ async function listCertificateRecords(
                 WHERE id = subject.watch_id AND NOT subject.revoked
                   AND status IN ('verified', 'recovered')) AS "registeredWatch"
              FROM certificates subject
-             WHERE code = ANY ($1)`,
+             WHERE code = ANY (ARRAY(SELECT json_array_elements_text($1)))`,
     },
-    [codes],
+    [JSON.stringify(codes)],
   );
   return codes.map((code) => records.find((record) => record.code === code) ?? null);
 }
@@ -91,6 +92,9 @@ async function listCertificateRecords(
 /**
  * The checks that arrive in one event loop iteration share one statement. Nothing is cached, and
  * the statement starts after its requests arrived, so a result is never stale.
+ *
+ * Keys are sent as JSON. The planner sees the length of an array parameter, and would plan the
+ * prepared statement again for every small batch, which takes longer than executing it.
  */
 export function createCheckLoaders(database: Database): CheckLoaders {
   const options = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
