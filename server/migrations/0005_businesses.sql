@@ -22,7 +22,10 @@ CREATE TABLE businesses (
 CREATE INDEX businesses_name_index ON businesses (search_name, id) WHERE status = 'verified';
 CREATE INDEX businesses_city_index ON businesses (city_key, search_name, id) WHERE status = 'verified';
 CREATE INDEX businesses_search_index ON businesses USING gin (search_name gin_trgm_ops)
-  WHERE status = 'verified';
+  WITH (fastupdate = off) WHERE status = 'verified';
+-- The directory's total and its list of cities read this index instead of the much wider table.
+CREATE INDEX businesses_count_index ON businesses (city_key, city)
+  INCLUDE (id, user_id, listing_paid_until) WHERE status = 'verified';
 CREATE INDEX businesses_review_queue_index ON businesses (review_requested_at, id)
   WHERE status = 'under_review';
 

@@ -126,7 +126,7 @@ export function listCities(
       SELECT city_key AS key, (array_agg(city ORDER BY count DESC, city COLLATE "C"))[1] AS name,
         sum(count)::bigint AS item_count
       FROM (SELECT city_key, city, count(*) FROM listed_businesses business
-            WHERE ${buildNotBlockedCondition('business.user_id', bindValue(viewerId))}
+            WHERE ${buildNotBlockedCondition('business.user_id', bindValue(viewerId), 'hash')}
             GROUP BY city_key, city) spellings
       GROUP BY city_key`,
   );

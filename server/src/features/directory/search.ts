@@ -22,11 +22,13 @@ function buildNameConditions(searchText: string, bindValue: BindValue): string[]
   // Text without letters or digits, such as "%", is matched literally.
   if (words.length === 0) return [`strpos(name, ${bindValue(searchText)}) > 0`];
 
-  return words.map((word) => {
+  return words.map((word, index) => {
     const exactCondition = buildWordCondition('search_name', word, bindValue);
+    const isUnfinishedAnd = index > 0 && index === words.length - 1 && 'and'.startsWith(word);
+    if (isUnfinishedAnd) return `(${exactCondition} OR strpos(name, '&') > 0)`;
     if (word.length < MIN_TRIGRAM_WORD_LENGTH) return exactCondition;
-    // `<%` is pg_trgm's word similarity operator, which tolerates a typo.
-    return `(${exactCondition} OR ${bindValue(word)} <% search_name)`;
+    // `%>` is pg_trgm's word similarity operator, which tolerates a typo.
+    return `(${exactCondition} OR search_name %> ${bindValue(word)})`;
   });
 }
 

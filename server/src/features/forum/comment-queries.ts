@@ -24,7 +24,7 @@ export async function listComments(
   const rows = await queryRows<Comment>(
     database,
     `SELECT ${COMMENT_COLUMNS} FROM comments comment
-     WHERE thread_id = $2 AND ${buildVisibilityCondition('comment', '$1')}
+     WHERE thread_id = $2 AND ${buildVisibilityCondition('comment', '$1', 'hash')}
        AND ($3::timestamptz IS NULL OR (created_at, id) > ($3, $4))
      ORDER BY created_at, id LIMIT $5`,
     [viewerId, threadId, after?.time, after?.id, limit + 1],

@@ -13,7 +13,7 @@ import type { Thread, ThreadBody, ThreadQuery } from './schemas.js';
 // In every statement that uses these fragments, $1 is the viewer's id.
 const THREAD_COLUMNS = `id, ${buildAuthorJson('thread.author_id')} AS author, category, title, body,
   (SELECT count(*) FROM comments comment
-   WHERE thread_id = thread.id AND ${buildVisibilityCondition('comment', '$1')}) AS "commentCount",
+   WHERE thread_id = thread.id AND ${buildVisibilityCondition('comment', '$1', 'hash')}) AS "commentCount",
   created_at AS "createdAt"`;
 const FROM_VISIBLE_THREADS = `FROM threads thread WHERE ${buildVisibilityCondition('thread', '$1')}`;
 
