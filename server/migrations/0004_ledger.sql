@@ -1,7 +1,10 @@
 CREATE INDEX theft_reports_time_index ON theft_reports (reported_at, id) WHERE closed_at IS NULL;
 CREATE INDEX theft_reports_brand_index ON theft_reports (brand_key, reported_at, id)
   WHERE closed_at IS NULL;
-CREATE INDEX theft_reports_search_index ON theft_reports USING gin (search_text gin_trgm_ops)
+-- With fastupdate, every search would also scan a list of the entries added since the last vacuum.
+CREATE INDEX theft_reports_search_index ON theft_reports
+  USING gin (search_text gin_trgm_ops, brand_key) WITH (fastupdate = off) WHERE closed_at IS NULL;
+CREATE INDEX theft_reports_brand_model_index ON theft_reports (brand_key, model_key, reported_at, id)
   WHERE closed_at IS NULL;
 CREATE INDEX theft_reports_model_index ON theft_reports (model_key, reported_at, id)
   WHERE closed_at IS NULL;

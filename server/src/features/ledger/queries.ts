@@ -13,6 +13,8 @@ import type { FilterOption, FilterOptionQuery } from '../filter-options/schemas.
 import { LEDGER_COLUMNS, toLedgerEntry, type LedgerRow } from './entries.js';
 import type { LedgerEntry } from './schemas.js';
 
+const ORDERED_SCAN_ROW_COUNT = 2_000;
+const NEWEST_FIRST = 'ORDER BY reported_at DESC, id DESC';
 const SELECT_OPEN_REPORTS = `SELECT ${LEDGER_COLUMNS} FROM theft_reports WHERE closed_at IS NULL`;
 
 /** Matches a report whose brand or model contains `word`, or whose brand is `brandKey`. */
@@ -34,26 +36,48 @@ function buildTermCondition({ word, brandKey }: SearchTerm, bindValue: BindValue
     : `(${wordCondition} OR brand_key = ${bindValue(brandKey)})`;
 }
 
-export async function listLedgerEntries(
+/** `ordered` reads the newest `ORDERED_SCAN_ROW_COUNT` reports. `indexed` sorts all matches. */
+function listLedgerRows(
   database: Database,
   { brandKey, modelKey, terms }: LedgerFilter,
   { cursor, limit }: PageQuery,
-): Promise<Page<LedgerEntry>> {
+  scanMethod: 'ordered' | 'indexed',
+): Promise<LedgerRow[]> {
   const { values, bindValue } = createParameters();
-  const conditions = terms.map((term) => buildTermCondition(term, bindValue));
+  const conditions = ['closed_at IS NULL'];
   if (brandKey !== null) conditions.push(`brand_key = ${bindValue(brandKey)}`);
   if (modelKey !== null) conditions.push(`model_key = ${bindValue(modelKey)}`);
   const after = decodeCursor(cursor, timeCursorSchema);
   if (after)
     conditions.push(`(reported_at, id) < (${bindValue(after.time)}, ${bindValue(after.id)})`);
 
-  const rows = await queryRows<LedgerRow>(
+  const reports = `SELECT * FROM theft_reports WHERE ${conditions.join(' AND ')}`;
+  const isMatch = terms.map((term) => buildTermCondition(term, bindValue)).join(' AND ') || 'true';
+  // OFFSET 0 makes PostgreSQL plan the subquery without the outer ORDER BY and LIMIT.
+  const matches =
+    scanMethod === 'ordered'
+      ? `(${reports} ${NEWEST_FIRST} LIMIT ${ORDERED_SCAN_ROW_COUNT}) report WHERE ${isMatch}`
+      : `(${reports} AND ${isMatch} OFFSET 0) report`;
+  return queryRows(
     database,
-    `${[SELECT_OPEN_REPORTS, ...conditions].join(' AND ')}
-     ORDER BY reported_at DESC, id DESC LIMIT ${bindValue(limit + 1)}`,
+    `SELECT ${LEDGER_COLUMNS} FROM ${matches} ${NEWEST_FIRST} LIMIT ${bindValue(limit + 1)}`,
     values,
   );
-  return buildPage(rows.map(toLedgerEntry), limit, (entry) => ({
+}
+
+/**
+ * Frequent terms fill a page from the newest reports, and rare ones are found by index. PostgreSQL
+ * cannot choose: it takes "rolex seamaster" for frequent, as both words are, and reads every report.
+ */
+export async function listLedgerEntries(
+  database: Database,
+  filter: LedgerFilter,
+  query: PageQuery,
+): Promise<Page<LedgerEntry>> {
+  let rows = await listLedgerRows(database, filter, query, 'ordered');
+  if (filter.terms.length > 0 && rows.length <= query.limit)
+    rows = await listLedgerRows(database, filter, query, 'indexed');
+  return buildPage(rows.map(toLedgerEntry), query.limit, (entry) => ({
     time: entry.reportedAt,
     id: entry.id,
   }));
