@@ -6,6 +6,6 @@ export function getQueueCounts(database: Database): Promise<QueueCounts> {
     database,
     `SELECT (SELECT count(*) FROM watches WHERE status = 'pending_review') AS watches,
        (SELECT count(*) FROM businesses WHERE status = 'under_review') AS businesses,
-       (SELECT count(DISTINCT target_id) FROM content_reports WHERE status = 'open') AS reports`,
+       (SELECT count(*) FROM reported_targets) AS reports`,
   );
 }
