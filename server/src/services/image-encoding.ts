@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../http/errors.js';
 
@@ -6,6 +7,9 @@ const FULL_EDGE_PIXELS = 2048;
 const THUMBNAIL_EDGE_PIXELS = 720;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+/** One encoding at a time bounds memory, and leaves CPU time for checks and a thread for file reads. */
+const limitConcurrency = pLimit(1);
 
 export interface EncodedImage {
   full: Buffer;
@@ -45,7 +49,9 @@ export async function encodeImage(upload: Buffer): Promise<EncodedImage> {
     });
   }
 
-  const full = await encodeJpeg(upload, FULL_EDGE_PIXELS);
-  const thumbnail = await encodeJpeg(full.data, THUMBNAIL_EDGE_PIXELS);
-  return { full: full.data, thumbnail: thumbnail.data, width: full.width, height: full.height };
+  return limitConcurrency(async () => {
+    const full = await encodeJpeg(upload, FULL_EDGE_PIXELS);
+    const thumbnail = await encodeJpeg(full.data, THUMBNAIL_EDGE_PIXELS);
+    return { full: full.data, thumbnail: thumbnail.data, width: full.width, height: full.height };
+  });
 }
