@@ -5,7 +5,8 @@ import {
 import type { WebSocket } from 'ws';
 import type { LedgerEvent } from './schemas.js';
 
-const BATCH_WINDOW_MS = 100;
+const DEBOUNCE_MS = 75;
+const MAX_DEBOUNCE_MS = 500;
 const SOCKETS_PER_ITERATION = 250;
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
@@ -25,10 +26,20 @@ export function createBroadcaster(sockets: Set<WebSocket>): (event: LedgerEvent)
   const pendingEvents: LedgerEvent[] = [];
   let isFlushing = false;
 
+  /** A pass over the sockets costs about the same for 1 event as for 50, so a burst gets one pass. */
+  async function waitForEndOfBurst(): Promise<void> {
+    const deadline = performance.now() + MAX_DEBOUNCE_MS;
+    let previousCount: number;
+    do {
+      previousCount = pendingEvents.length;
+      await waitMilliseconds(DEBOUNCE_MS);
+    } while (pendingEvents.length > previousCount && performance.now() < deadline);
+  }
+
   async function flushEvents(): Promise<void> {
     isFlushing = true;
     while (pendingEvents.length > 0) {
-      await waitMilliseconds(BATCH_WINDOW_MS);
+      await waitForEndOfBurst();
       const message = Buffer.from(JSON.stringify(pendingEvents.splice(0)));
       await visitSockets(sockets, (socket) => {
         // A client that does not read is dropped. It refetches when it reconnects.
