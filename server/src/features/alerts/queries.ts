@@ -76,15 +76,18 @@ export function incrementDailyPushCount(database: Database): Promise<void> {
   );
 }
 
+/** One JSON array costs the event loop much less than a row for each user. */
 export async function listOptedInUserIds(
   database: Database,
   afterUserId: string | undefined,
   limit: number,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  const { userIds } = await queryRow<{ userIds: string[] }>(
     database,
-    'SELECT id FROM users WHERE push_opt_in AND ($1::uuid IS NULL OR id > $1) ORDER BY id LIMIT $2',
+    `SELECT to_json(ARRAY(
+       SELECT id FROM users WHERE push_opt_in AND ($1::uuid IS NULL OR id > $1) ORDER BY id LIMIT $2
+     )) AS "userIds"`,
     [afterUserId, limit],
   );
-  return rows.map((row) => row.id);
+  return userIds;
 }
