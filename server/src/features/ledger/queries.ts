@@ -13,7 +13,7 @@ import type { FilterOption, FilterOptionQuery } from '../filter-options/schemas.
 import { LEDGER_COLUMNS, toLedgerEntry, type LedgerRow } from './entries.js';
 import type { LedgerEntry } from './schemas.js';
 
-const ORDERED_SCAN_ROW_COUNT = 2_000;
+const ORDERED_SCAN_ROW_COUNT = 1_000;
 const NEWEST_FIRST = 'ORDER BY reported_at DESC, id DESC';
 const SELECT_OPEN_REPORTS = `SELECT ${LEDGER_COLUMNS} FROM theft_reports WHERE closed_at IS NULL`;
 
