@@ -27,7 +27,7 @@ export const PRODUCTS = {
       {
         icon: 'checkmark-circle-outline',
         title: 'The verified mark',
-        subtitle: 'After we review your documents.',
+        subtitle: 'On your profile and on every post.',
       },
       {
         icon: 'storefront-outline',

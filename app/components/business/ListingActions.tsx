@@ -19,7 +19,7 @@ export function ListingActions({ business: { id, status } }: { business: Busines
         <ListRow
           icon="create-outline"
           title="Edit profile"
-          subtitle="Description, city, website, logo and brands"
+          subtitle="Description, logo, brands and more"
           onPress={() => navigation.navigate('BusinessEdit')}
         />
         {isListed && (

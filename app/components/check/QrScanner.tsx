@@ -2,18 +2,10 @@ import { CameraView } from 'expo-camera';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  FormError,
-  Header,
-  IconButton,
-  ScreenFooter,
-  Text,
-  TitleBar,
-} from '@/app/components/ui';
+import { Button, Column, FormError, Header, IconButton, Text, TitleBar } from '@/app/components/ui';
+import { useBottomPadding } from '@/app/hooks/ui/useBottomPadding';
 import { useServices } from '@/app/providers/ServicesProvider';
-import { radius, spacing, useColors } from '@/app/styles';
+import { radius, useColors } from '@/app/styles';
 import { parseScannedCode } from '@/app/utils/certificateCode';
 import { Viewfinder } from './Viewfinder';
 
@@ -29,6 +21,7 @@ export function QrScanner({
   onCameraError,
 }: QrScannerProps): ReactElement {
   const colors = useColors();
+  const paddingBottom = useBottomPadding();
   const { linkOrigins } = useServices().config;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasForeignCode, setHasForeignCode] = useState(false);
@@ -74,25 +67,27 @@ export function QrScanner({
       <Column fill align="center" justify="center">
         <Viewfinder />
       </Column>
-      <Column style={[styles.panel, { backgroundColor: colors.headerBackground }]}>
-        <ScreenFooter>
-          {hasForeignCode ? (
-            <FormError
-              title="That isn’t a Lugmark certificate"
-              message="We didn’t open it. Ask for the 10-character code, or check the serial."
-            />
-          ) : (
-            <Text color="headerTextMuted" align="center">
-              Point the camera at the certificate’s QR code.
-            </Text>
-          )}
-          <Button
-            label="Enter the code instead"
-            variant="header"
-            icon="keypad-outline"
-            onPress={onEnterManually}
+      <Column
+        gap="lg"
+        padding="xl"
+        style={[styles.panel, { paddingBottom, backgroundColor: colors.headerBackground }]}
+      >
+        {hasForeignCode ? (
+          <FormError
+            title="That isn’t a Lugmark certificate"
+            message="We didn’t open it. Ask for the 10-character code, or check the serial."
           />
-        </ScreenFooter>
+        ) : (
+          <Text color="headerTextMuted" align="center">
+            Point the camera at the certificate’s QR code.
+          </Text>
+        )}
+        <Button
+          label="Enter the code instead"
+          variant="header"
+          icon="keypad-outline"
+          onPress={onEnterManually}
+        />
       </Column>
     </Column>
   );
@@ -100,7 +95,6 @@ export function QrScanner({
 
 const styles = StyleSheet.create({
   panel: {
-    paddingTop: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

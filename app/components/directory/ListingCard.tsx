@@ -30,12 +30,14 @@ export const ListingCard = memo(function ListingCard({
         </Row>
       </Touchable>
       <Row>
-        <Row fill wrap gap="xs">
+        <Row fill gap="xs">
           {brands.slice(0, VISIBLE_BRAND_COUNT).map((brand) => (
             <Badge key={brand} label={brand} />
           ))}
           {brands.length > VISIBLE_BRAND_COUNT && (
-            <Badge label={`+${brands.length - VISIBLE_BRAND_COUNT}`} />
+            <Column>
+              <Badge label={`+${brands.length - VISIBLE_BRAND_COUNT}`} />
+            </Column>
           )}
         </Row>
         <FollowButton listing={listing} />

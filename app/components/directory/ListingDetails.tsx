@@ -13,6 +13,7 @@ import {
   TextButton,
   showErrorToast,
 } from '@/app/components/ui';
+import { spacing } from '@/app/styles';
 import { formatMonth } from '@/app/utils/dates';
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactElement {
@@ -25,7 +26,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactElement 
   };
   return (
     <>
-      <Card gap="sm">
+      <Card gap="md" style={website !== null && { paddingBottom: spacing.sm }}>
         <Text color={description ? 'text' : 'textMuted'}>
           {description || 'This business hasn’t added a description yet.'}
         </Text>

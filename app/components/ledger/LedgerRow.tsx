@@ -50,7 +50,11 @@ export const LedgerRow = memo(function LedgerRow({
               <Text font="semibold" numberOfLines={2}>
                 {getWatchName(entry)}
               </Text>
-              {isNew && <Badge label="New" tone="danger" />}
+              {isNew && (
+                <Column>
+                  <Badge label="New" tone="danger" />
+                </Column>
+              )}
             </Row>
             <Text variant="small" font="mono">
               {entry.serialMasked}

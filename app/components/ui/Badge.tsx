@@ -32,6 +32,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     maxWidth: '100%',
     paddingVertical: spacing.xs,
     paddingHorizontal: 10,

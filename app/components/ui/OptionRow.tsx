@@ -41,7 +41,7 @@ export function OptionRow({
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           size={22}
-          color={isSelected ? 'accentText' : 'border'}
+          color={isSelected ? 'accentText' : 'textMuted'}
         />
       </Row>
     </Touchable>

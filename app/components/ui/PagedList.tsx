@@ -13,7 +13,7 @@ interface PagedListProps<Item>
   extends
     Pick<
       FlatListProps<Item>,
-      'renderItem' | 'maintainVisibleContentPosition' | 'onContentSizeChange'
+      'renderItem' | 'maintainVisibleContentPosition' | 'onContentSizeChange' | 'onScroll'
     >,
     Pick<QueryStateProps, 'skeleton' | 'offlineMessage'> {
   ref?: Ref<FlatList<Item>>;

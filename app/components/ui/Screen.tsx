@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '@/app/hooks/ui/useBottomPadding';
 import { useRefreshControl } from '@/app/hooks/ui/useRefreshControl';
-import { gradients, spacing, useColors, type GradientName, type SpacingName } from '@/app/styles';
+import { spacing, useColors, type GradientName, type SpacingName } from '@/app/styles';
 import { Header, TitleBar } from './Header';
 import { Column } from './Layout';
+import { StatusBarBackdrop, useIsScrolled } from './StatusBarBackdrop';
 
 /** The root of every screen. It shrinks above the keyboard on both platforms, as Android is edge-to-edge. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -22,21 +23,12 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 
 /** Stays at the bottom, above the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const colors = useColors();
+  const paddingBottom = useBottomPadding();
   return (
-    <Column gap="sm" style={[styles.footer, { paddingBottom: useBottomPadding() }]}>
+    <Column gap="sm" style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
       {children}
     </Column>
-  );
-}
-
-/** Keeps the light status bar readable when the header scrolls away. */
-export function StatusBarBackdrop({ gradient }: { gradient?: GradientName }): ReactElement {
-  const colors = useColors();
-  const backgroundColor = gradient ? gradients[gradient][0] : colors.headerBackground;
-  return (
-    <View
-      style={[styles.statusBarBackdrop, { height: useSafeAreaInsets().top, backgroundColor }]}
-    />
   );
 }
 
@@ -60,6 +52,7 @@ export function ScrollScreen({
   onRefresh,
   children,
 }: ScrollScreenProps): ReactElement {
+  const [isScrolled, scrollProps] = useIsScrolled();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -68,6 +61,7 @@ export function ScrollScreen({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        {...scrollProps}
         bounces={!isHeaderScrolling}
         contentContainerStyle={styles.scrollContent}
       >
@@ -77,7 +71,7 @@ export function ScrollScreen({
         </Column>
       </ScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
-      {isHeaderScrolling && <StatusBarBackdrop gradient={headerGradient} />}
+      {isHeaderScrolling && isScrolled && <StatusBarBackdrop gradient={headerGradient} />}
     </Screen>
   );
 }
@@ -113,6 +107,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   body: { flexGrow: 1, padding: spacing.lg },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
-  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -34,6 +34,7 @@ export * from './SelectField';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './StateMessage';
+export * from './StatusBarBackdrop';
 export * from './StepIndicator';
 export * from './SubmitButton';
 export * from './SwitchRow';

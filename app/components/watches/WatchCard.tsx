@@ -72,7 +72,9 @@ export const WatchCard = memo(function WatchCard({
               <Text variant="small" color="textMuted" numberOfLines={1}>
                 {brand}
               </Text>
-              <Badge {...WATCH_STATUS_BADGES[status]} />
+              <Column>
+                <Badge {...WATCH_STATUS_BADGES[status]} />
+              </Column>
             </Row>
             <Text variant="heading" numberOfLines={2}>
               {model}

@@ -12,6 +12,7 @@ import {
   Notice,
   QueryStateScreen,
   ScrollScreen,
+  SectionHeader,
   StackScreen,
   StateMessage,
   Text,
@@ -119,6 +120,12 @@ export function CheckResultScreen({
           onPress={() => navigation.dispatch(CommonActions.setParams({ brand }))}
         />
       ))}
+      {watch && check.isSerialMatch === false && (
+        <SectionHeader
+          isCaption
+          title={theftReport ? 'The stolen watch' : 'The watch on the certificate'}
+        />
+      )}
       {watch && (
         <WatchRecordCard
           watch={watch}

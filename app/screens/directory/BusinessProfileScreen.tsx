@@ -9,6 +9,7 @@ import {
   Screen,
   SectionHeader,
   StatusBarBackdrop,
+  useIsScrolled,
 } from '@/app/components/ui';
 import { useStories } from '@/app/hooks/community/useStories';
 import { useListing } from '@/app/hooks/directory/useDirectory';
@@ -20,6 +21,7 @@ export function BusinessProfileScreen({
 }: ScreenProps<'BusinessProfile'>): ReactElement {
   const listingQuery = useListing(params.id);
   const stories = useStories(params.id);
+  const [isScrolled, scrollProps] = useIsScrolled();
   const listing = listingQuery.data;
   if (!listing)
     return (
@@ -47,6 +49,7 @@ export function BusinessProfileScreen({
           refetch: () => Promise.all([listingQuery.refetch(), stories.refetch()]),
         }}
         header={header}
+        {...scrollProps}
         renderItem={({ item }) => <StoryCard story={item} />}
         skeleton={{ cardCount: 1, avatar: 'square', imageHeight: 180 }}
         emptyState={{
@@ -55,7 +58,7 @@ export function BusinessProfileScreen({
           message: 'Followers see this business’s stock and market updates first.',
         }}
       />
-      <StatusBarBackdrop />
+      {isScrolled && <StatusBarBackdrop />}
     </Screen>
   );
 }

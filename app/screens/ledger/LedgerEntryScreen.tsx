@@ -50,7 +50,7 @@ export function LedgerEntryScreen({
         <ListRow
           icon="shield-checkmark-outline"
           title="Check the full serial"
-          subtitle="Many watches share the same masked serial"
+          subtitle="Masked serials aren’t unique"
           onPress={() => returnToCheck('serial')}
         />
         {isModerator && (

@@ -84,7 +84,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         <ListRow
           icon="information-circle-outline"
           title="About Lugmark"
-          subtitle="Police advice, privacy, rules and support"
+          subtitle="Police advice, privacy and support"
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>
