@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useColors } from '@/app/styles';
 
@@ -10,26 +10,43 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-/** Android shows a dialog that closes on a pick. iOS shows a calendar that reports every change. */
-export function DeviceDatePicker({
-  value,
-  maximumDate,
-  onPick,
-  onClose,
-}: DatePickerProps): ReactElement {
+/** Opens once per mount. The library's component would reset the selected day on every render. */
+function AndroidDateDialog({ value, maximumDate, onPick, onClose }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value,
+      maximumDate,
+      onDismiss: onClose,
+      onError: onClose,
+      onValueChange(_event, date) {
+        onClose();
+        onPick(date);
+      },
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+/** Stays open and reports every change. */
+function IosCalendar({ value, maximumDate, onPick }: DatePickerProps): ReactElement {
   const colors = useColors();
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display="inline"
       value={value}
       maximumDate={maximumDate}
       accentColor={colors.accentText}
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        if (Platform.OS === 'android') onClose();
-        onPick(date);
-      }}
+      onValueChange={(_event, date) => onPick(date)}
     />
   );
 }
+
+export const DeviceDatePicker = Platform.OS === 'android' ? AndroidDateDialog : IosCalendar;
