@@ -26,6 +26,9 @@ async function convertToJpeg({
   }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Each holds a native bitmap of tens of megabytes until it is released or garbage collected.
+  context.release();
+  image.release();
   return result.uri;
 }
 
