@@ -10,6 +10,10 @@ export interface SessionStorage {
 
 export const secureSessionStorage: SessionStorage = {
   readSession: () => SecureStore.getItemAsync(SESSION_KEY),
-  writeSession: (value) => SecureStore.setItemAsync(SESSION_KEY, value),
+  writeSession: (value) =>
+    SecureStore.setItemAsync(SESSION_KEY, value, {
+      // By default, an iOS backup restores the token onto another phone.
+      keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    }),
   deleteSession: () => SecureStore.deleteItemAsync(SESSION_KEY),
 };
