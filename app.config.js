@@ -30,6 +30,8 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: APPLICATION_ID,
+      // Without this file, Android issues no push token.
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       // The check history holds full serials, so it stays out of cloud backups.
       allowBackup: false,
       adaptiveIcon: {
@@ -73,7 +75,15 @@ module.exports = ({ projectRoot }) => {
           microphonePermission: false,
         },
       ],
-      ['expo-notifications', { icon: getImagePath('notification-icon.png'), color: '#E6BE6A' }],
+      [
+        'expo-notifications',
+        {
+          icon: getImagePath('notification-icon.png'),
+          color: '#E6BE6A',
+          // The channel that app/services/notifications.ts creates.
+          defaultChannel: 'stolen-alerts',
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       '@react-native-community/datetimepicker',
     ],
