@@ -18,6 +18,7 @@ export function CityChips({
   const pickCity = useFilterPicker({
     title: 'City',
     pluralName: 'cities',
+    emptyMessage: 'No such city has a verified business yet.',
     source: citySource,
     value,
     onChange,

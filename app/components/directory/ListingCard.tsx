@@ -7,7 +7,8 @@ import { formatCount } from '@/app/utils/text';
 import { FollowButton } from './FollowButton';
 import { VerifiedName } from './VerifiedName';
 
-const VISIBLE_BRAND_COUNT = 2;
+/** About as many characters as two badges can show beside the Follow button. */
+const MAX_BADGE_TEXT_LENGTH = 21;
 
 export const ListingCard = memo(function ListingCard({
   listing,
@@ -16,6 +17,7 @@ export const ListingCard = memo(function ListingCard({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, name, city, logo, brands, followerCount } = listing;
+  const visibleBrandCount = brands.slice(0, 2).join('').length > MAX_BADGE_TEXT_LENGTH ? 1 : 2;
   return (
     <Card gap="sm" style={{ paddingBottom: spacing.md }}>
       <Touchable onPress={() => navigation.navigate('BusinessProfile', { id })}>
@@ -31,12 +33,12 @@ export const ListingCard = memo(function ListingCard({
       </Touchable>
       <Row>
         <Row fill gap="xs">
-          {brands.slice(0, VISIBLE_BRAND_COUNT).map((brand) => (
+          {brands.slice(0, visibleBrandCount).map((brand) => (
             <Badge key={brand} label={brand} />
           ))}
-          {brands.length > VISIBLE_BRAND_COUNT && (
+          {brands.length > visibleBrandCount && (
             <Column>
-              <Badge label={`+${brands.length - VISIBLE_BRAND_COUNT}`} />
+              <Badge label={`+${brands.length - visibleBrandCount}`} />
             </Column>
           )}
         </Row>

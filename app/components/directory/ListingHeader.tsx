@@ -20,6 +20,8 @@ import { formatCount } from '@/app/utils/text';
 import { FollowButton } from './FollowButton';
 import { VerifiedName } from './VerifiedName';
 
+const MAX_TITLE_LENGTH = 24;
+
 export function ListingHeader({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
   const { shareText } = useServices();
@@ -48,7 +50,11 @@ export function ListingHeader({ listing }: { listing: Listing }): ReactElement {
       <Row gap="lg" padding="xs">
         <Avatar name={name} image={logo} shape="square" size={76} />
         <Column fill>
-          <VerifiedName name={name} variant="title" isOnHeader />
+          <VerifiedName
+            name={name}
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            isOnHeader
+          />
           <Text color="headerTextMuted">
             {city} · {formatCount(followerCount, 'follower')}
           </Text>

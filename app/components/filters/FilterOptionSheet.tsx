@@ -8,6 +8,7 @@ export interface FilterOptionSheetProps {
   title: string;
   /** In lowercase: "cities". */
   pluralName: string;
+  emptyMessage: string;
   source: FilterOptionSource;
   /** The empty string means no filter. */
   value: string;
@@ -17,6 +18,7 @@ export interface FilterOptionSheetProps {
 export function FilterOptionSheet({
   title,
   pluralName,
+  emptyMessage,
   source,
   value,
   onClose,
@@ -49,7 +51,7 @@ export function FilterOptionSheet({
         )}
         ListEmptyComponent={
           options.isLoaded ? (
-            <SectionHeader title={`No ${pluralName} match. Check the spelling.`} isCaption />
+            <SectionHeader title={emptyMessage} isCaption />
           ) : (
             <QueryState query={options} skeleton={{}} />
           )

@@ -13,11 +13,14 @@ import {
   ScrollScreen,
   Text,
 } from '@/app/components/ui';
+import { useIsKeyboardOpen } from '@/app/hooks/ui/useIsKeyboardOpen';
 import type { ScreenProps } from '@/app/navigation/routes';
 
 const FORM_OVERLAP = 58;
 
 export function CheckScreen({ navigation, route: { params } }: ScreenProps<'Check'>): ReactElement {
+  // Without the title, the form and its button fit above the keyboard.
+  const isKeyboardOpen = useIsKeyboardOpen();
   const header = (
     <Header hasPattern style={styles.header}>
       <Row>
@@ -39,7 +42,7 @@ export function CheckScreen({ navigation, route: { params } }: ScreenProps<'Chec
           onPress={() => navigation.navigate('Scanner')}
         />
       </Row>
-      <DisplayTitle text={'Check it\n'} accent="before you buy." />
+      {!isKeyboardOpen && <DisplayTitle text={'Check it\n'} accent="before you buy." />}
     </Header>
   );
   return (

@@ -37,6 +37,7 @@ export function LedgerScreen(): ReactElement {
   const brandFilter: FilterDefinition = {
     title: 'Brand',
     pluralName: 'brands',
+    emptyMessage: 'Only brands with an open theft report are listed.',
     source: ledgerBrandSource,
     value: filters.brand,
     onChange: (brand) => setFilters((current) => ({ ...current, brand, model: '' })),
@@ -44,6 +45,7 @@ export function LedgerScreen(): ReactElement {
   const modelFilter: FilterDefinition = {
     title: 'Model',
     pluralName: 'models',
+    emptyMessage: 'Only models with an open theft report are listed.',
     source: getLedgerModelSource(filters.brand),
     value: filters.model,
     onChange: (model) => setFilters((current) => ({ ...current, model })),
