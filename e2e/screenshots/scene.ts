@@ -1,6 +1,9 @@
+import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { fillFields, pressButton, selectTab } from '../support/actions.js';
 import type { AppOptions } from '../support/fixtures.js';
+
+export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 
 /** A button's name, a tab, field values by label, or any other action. */
 export type Step =

@@ -7,10 +7,9 @@ import { accountScenes } from './accountScenes.js';
 import { checkScenes } from './checkScenes.js';
 import { communityScenes } from './communityScenes.js';
 import { directoryScenes } from './directoryScenes.js';
-import { runSteps, type Scene } from './scene.js';
+import { OUTPUT_DIRECTORY, runSteps, type Scene } from './scene.js';
 import { watchScenes } from './watchScenes.js';
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const SETTLE_DELAY_MS = 900;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const SERVER_ERROR = {
