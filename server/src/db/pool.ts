@@ -28,7 +28,8 @@ export async function openPool(
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: config.DATABASE_TIMEOUT_MS,
     keepAlive: true,
-    options: `-c jit=off -c pg_trgm.word_similarity_threshold=${TYPO_SIMILARITY_THRESHOLD}`,
+    // JIT compilation takes longer than these queries do. The default page cost assumes hard disks.
+    options: `-c jit=off -c random_page_cost=1.1 -c pg_trgm.word_similarity_threshold=${TYPO_SIMILARITY_THRESHOLD}`,
     ...poolOptions,
   });
 
