@@ -14,11 +14,15 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** A screen can hold a typed serial, so the stack resets when a session ends. */
 function TabStack({ children }: { children: ReactNode }): ReactElement {
+  const { endedSessionCount } = useSession();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {children}
-      {sharedScreens}
+      <Stack.Group navigationKey={String(endedSessionCount)}>
+        {children}
+        {sharedScreens}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

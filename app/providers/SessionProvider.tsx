@@ -21,6 +21,8 @@ interface SessionState {
   user: User | null;
   /** The server ended the last session. */
   isExpired: boolean;
+  /** The number of sessions that have ended since the app started. */
+  endedSessionCount: number;
   startSession: (session: Session) => void;
   updateUser: (user: User) => void;
   /** Removes the user's data from the phone. */
@@ -40,6 +42,7 @@ export function SessionProvider({
   const queryClient = useQueryClient();
   const [session, setSession] = useState(initialSession);
   const [isExpired, setIsExpired] = useState(false);
+  const [endedSessionCount, setEndedSessionCount] = useState(0);
   const token = session?.token;
 
   const startSession = useCallback((newSession: Session) => {
@@ -54,6 +57,7 @@ export function SessionProvider({
   const endSession = useCallback(async () => {
     await clearStoredUserData(sessionStorage);
     setSession(null);
+    setEndedSessionCount((count) => count + 1);
   }, [sessionStorage]);
 
   // A layout effect sets the token before the children start their requests.
@@ -78,8 +82,15 @@ export function SessionProvider({
   }, [session, sessionStorage]);
 
   const state = useMemo(
-    () => ({ user: session?.user ?? null, isExpired, startSession, updateUser, endSession }),
-    [session, isExpired, startSession, updateUser, endSession],
+    () => ({
+      user: session?.user ?? null,
+      isExpired,
+      endedSessionCount,
+      startSession,
+      updateUser,
+      endSession,
+    }),
+    [session, isExpired, endedSessionCount, startSession, updateUser, endSession],
   );
   return <SessionContext value={state}>{children}</SessionContext>;
 }
