@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePushTokenSync } from '@/app/hooks/alerts/usePushTokenSync';
 import { useUserSync } from '@/app/hooks/accounts/useUserSync';
+import { useReceiptSync } from '@/app/hooks/payments/useReceipts';
 import { useSession } from '@/app/providers/SessionProvider';
 import { ResetConfirmationScreen } from '@/app/screens/accounts/ResetConfirmationScreen';
 import { ResetRequestScreen } from '@/app/screens/accounts/ResetRequestScreen';
@@ -99,6 +100,7 @@ export function RootNavigator(): ReactElement {
   const { user } = useSession();
   useUserSync();
   usePushTokenSync();
+  useReceiptSync();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {publicScreens}

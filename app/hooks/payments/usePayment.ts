@@ -1,13 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { ApiError, DisplayableError } from '@/app/api/errors';
+import { DisplayableError } from '@/app/api/errors';
 import { recordPayment } from '@/app/api/payments';
 import type { PaymentPurpose } from '@/app/api/schema';
 import { queryKeys } from '@/app/hooks/queryKeys';
 import { useResource, type Resource } from '@/app/hooks/ui/useResource';
 import { useStoredValue } from '@/app/hooks/ui/useStoredValue';
 import { useServices } from '@/app/providers/ServicesProvider';
-import { useSession } from '@/app/providers/SessionProvider';
-import { getStoredReceipts, type PendingReceipt } from '@/app/storage/pendingReceipts';
+import type { PendingReceipt } from '@/app/storage/pendingReceipts';
+import { useSendReceipt, useStoredReceipts } from './useReceipts';
 
 const FAILURE_MESSAGES = {
   failed: 'The payment was declined. You haven’t been charged.',
@@ -27,7 +27,8 @@ interface PaymentFlow {
 export function usePayment(purpose: PaymentPurpose, targetId: string): PaymentFlow {
   const { billing } = useServices();
   const queryClient = useQueryClient();
-  const storedReceipts = getStoredReceipts(useSession().user?.id ?? '');
+  const storedReceipts = useStoredReceipts();
+  const sendReceipt = useSendReceipt();
   const [pendingReceipts = []] = useStoredValue(storedReceipts);
   const product = useResource([...queryKeys.product, purpose], () => billing.getProduct(purpose));
 
@@ -44,29 +45,12 @@ export function usePayment(purpose: PaymentPurpose, targetId: string): PaymentFl
     return receipt;
   }
 
-  function discardReceipt(): Promise<unknown> {
-    return storedReceipts.updateValue((receipts) =>
-      receipts.filter((receipt) => receipt.targetId !== targetId),
-    );
-  }
-
-  async function sendReceipt(receipt: PendingReceipt): Promise<void> {
-    try {
-      await recordPayment({ purpose, status: 'succeeded', ...receipt });
-    } catch (error) {
-      // A 409 is final: the receipt is used, or the target needs no payment.
-      if (error instanceof ApiError && error.details.status === 409) await discardReceipt();
-      throw error;
-    }
-    await billing.finishPurchase(receipt.providerRef);
-    await discardReceipt();
-  }
-
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn() {
       // A stored receipt goes first, so that a lost response is never charged twice.
       const receipts = await storedReceipts.readValue();
       await sendReceipt(
+        purpose,
         receipts.find((receipt) => receipt.targetId === targetId) ?? (await purchaseProduct()),
       );
     },
