@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { connectLedgerSocket } from '@/app/api/ledgerSocket';
 import type { LedgerEvent } from '@/app/api/schema';
+import { useIsOwnEntry } from '@/app/hooks/ledger/useIsOwnEntry';
 import { useLedgerCacheSync } from '@/app/hooks/ledger/useLedgerCacheSync';
 import { useTheftToast } from '@/app/hooks/ledger/useTheftToast';
 import { useIsForeground } from '@/app/hooks/ui/useIsForeground';
@@ -31,13 +32,14 @@ export function LedgerFeedProvider({ children }: { children: ReactNode }): React
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const syncCache = useLedgerCacheSync();
+  const isOwnEntry = useIsOwnEntry();
   const showTheftToast = useTheftToast();
   const [isLive, setIsLive] = useState(false);
   const [unseenCount, setUnseenCount] = useState(0);
 
   const handleEvents = useEffectEvent((events: LedgerEvent[]) => {
     const reportedEntries = events.flatMap((event) =>
-      event.type === 'reported' ? [event.entry] : [],
+      event.type === 'reported' && !isOwnEntry(event.entry) ? [event.entry] : [],
     );
     syncCache(events);
     showTheftToast(reportedEntries);
