@@ -14,10 +14,19 @@ async function restartQueries(queryClient: QueryClient, filters: QueryFilters): 
   await queryClient.invalidateQueries(filters);
 }
 
+/** Equal for two serials that differ only by O and 0, I and 1, or leading zeros. */
+function getFoldedSuffix(serialMasked: string): string {
+  return serialMasked.slice(-2).replace(/O/g, '0').replace(/I/g, '1');
+}
+
 /** Many serials share a mask, so a match only triggers a new check. The server decides the result. */
 function mayAffectCheck(entry: LedgerEntry, check: CheckResult | undefined): boolean {
   if (!check) return true;
   if (toComparisonKey(check.query.brand ?? '') !== toComparisonKey(entry.brand)) return false;
+  const mayBeSimilar =
+    check.result === 'no_record' &&
+    getFoldedSuffix(check.query.serialMasked ?? '') === getFoldedSuffix(entry.serialMasked);
+  if (mayBeSimilar) return true;
   // The result for a revoked certificate has no masked serial.
   return (
     check.certificate?.revoked === true ||
