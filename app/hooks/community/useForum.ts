@@ -7,6 +7,7 @@ import { queryKeys } from '@/app/hooks/queryKeys';
 import { useIdempotencyKey } from '@/app/hooks/ui/useIdempotencyKey';
 import { updatePagedItems, usePagedQuery, type PagedQuery } from '@/app/hooks/ui/usePagedQuery';
 import { useResource, type Resource } from '@/app/hooks/ui/useResource';
+import { useRefetchSuspension } from './useRefetchSuspension';
 
 export function useThreads(category: ThreadCategory | undefined): PagedQuery<Thread> {
   return usePagedQuery([...queryKeys.threads, category], (cursor) =>
@@ -36,6 +37,7 @@ export function useComments(threadId: string): PagedQuery<Comment> {
 export function usePostThread(): (body: RequestBody<'createThread'>) => Promise<Thread> {
   const queryClient = useQueryClient();
   const sendWithKey = useIdempotencyKey();
+  useRefetchSuspension();
   return async (body) => {
     const thread = await sendWithKey(body, (idempotencyKey) =>
       createThread({ ...body, idempotencyKey }),
@@ -51,6 +53,7 @@ export function usePostComment(
 ): (body: RequestBody<'createComment'>) => Promise<void> {
   const queryClient = useQueryClient();
   const sendWithKey = useIdempotencyKey();
+  useRefetchSuspension();
   return async (body) => {
     const comment = await sendWithKey(body, (idempotencyKey) =>
       createComment(threadId, { ...body, idempotencyKey }),

@@ -5,6 +5,7 @@ import { queryKeys } from '@/app/hooks/queryKeys';
 import { useIdempotencyKey } from '@/app/hooks/ui/useIdempotencyKey';
 import { usePagedQuery, type PagedQuery } from '@/app/hooks/ui/usePagedQuery';
 import { useServices } from '@/app/providers/ServicesProvider';
+import { useRefetchSuspension } from './useRefetchSuspension';
 
 /** The stories of one business, or without `businessId` the whole feed. */
 export function useStories(businessId?: string): PagedQuery<Story> {
@@ -20,6 +21,7 @@ export function usePostStory(): (draft: {
   const { photos } = useServices();
   const queryClient = useQueryClient();
   const sendWithKey = useIdempotencyKey();
+  useRefetchSuspension();
   return async (draft) => {
     const file = draft.photoUri ? await photos.createFilePart(draft.photoUri) : undefined;
     await sendWithKey(draft, (idempotencyKey) =>
