@@ -12,8 +12,20 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first();
 }
 
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true }).first();
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
+}
+
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(page, name);
+}
+
+export function chooseOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).first().click();
 }
 
 export function selectTab(page: Page, name: string) {
@@ -33,7 +45,7 @@ export async function chooseBrand(page: Page, brand: string) {
   await pressButton(page, /^(Brand|Deals in):/);
   await fillFields(page, { 'Search brands': brand });
   await getText(page, 'Popular').waitFor({ state: 'hidden' });
-  await page.getByRole('radio', { name: brand, exact: true }).first().click();
+  await chooseOption(page, brand);
 }
 
 export async function checkSerial(page: Page, brand: string, serial: string) {

@@ -2,6 +2,7 @@ import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { dropDatabase } from '../../server/dev/databases.js';
+import type { FactoryUser } from '../../server/dev/factories/users.js';
 import { createAppPreviewMiddleware } from '../../server/test/support/app-preview.js';
 import { createServerClient } from '../../server/test/support/client.js';
 import { createTestDatabase } from '../../server/test/support/databases.js';
@@ -21,6 +22,8 @@ export interface AppOptions extends BrowserContextOptions {
 interface Fixtures {
   /** A server on its own copy of the sample data. */
   server: TestServer;
+  /** The server's database, for the factories. */
+  database: TestServer['dependencies']['pool'];
   /** Opens the app in a new browser context, which stands for one phone. */
   openApp: (options?: AppOptions) => Promise<Page>;
 }
@@ -31,6 +34,12 @@ export async function createAccountSession(server: TestServer, account: string) 
     .send({ email: `${account}@lugmark.test`, password: PASSWORD })
     .expect(200);
   return response.body;
+}
+
+/** Returns a sample account in the form that the factories and `createServerClient` take. */
+export async function getSampleUser(server: TestServer, account: string): Promise<FactoryUser> {
+  const { user, token } = await createAccountSession(server, account);
+  return { ...user, token, password: PASSWORD };
 }
 
 async function createStorageState(server: TestServer, account: string) {
@@ -56,6 +65,8 @@ export const test = baseTest.extend<Fixtures>({
     await server.close();
     await dropDatabase(databaseName);
   },
+
+  database: ({ server }, provideFixture) => provideFixture(server.dependencies.pool),
 
   openApp: async ({ browser, server }, provideFixture) => {
     const pages: Page[] = [];
