@@ -7,7 +7,7 @@ CREATE TABLE push_tokens (
 CREATE INDEX push_tokens_user_id_index ON push_tokens (user_id);
 CREATE INDEX push_tokens_session_id_index ON push_tokens (session_id);
 
--- An alert stays here until it is sent, so one whose job died with its process is still delivered.
+-- An alert stays here until it is sent, so it is delivered even if its job is interrupted.
 CREATE TABLE pending_alerts (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   theft_report_id uuid NOT NULL UNIQUE REFERENCES theft_reports ON DELETE CASCADE,

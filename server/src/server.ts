@@ -11,7 +11,7 @@ import { StartupError } from './utils/startup-error.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections, and resolves when the requests in flight have finished. */
   close(): Promise<void>;

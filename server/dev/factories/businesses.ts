@@ -7,7 +7,7 @@ import { insertRow } from './insert-row.js';
 import { createPayment } from './payments.js';
 import { createUser, type FactoryUser } from './users.js';
 
-export interface BusinessOptions {
+interface BusinessOptions {
   owner?: FactoryUser;
   name?: string;
   regNumber?: string;

@@ -20,22 +20,22 @@ interface PostOptions {
   createdAt?: Date;
 }
 
-export interface ThreadOptions extends PostOptions {
+interface ThreadOptions extends PostOptions {
   category?: Thread['category'];
   title?: string;
 }
 
-export interface CommentOptions extends PostOptions {
+interface CommentOptions extends PostOptions {
   thread?: { id: string };
 }
 
-export interface StoryOptions {
+interface StoryOptions {
   business?: FactoryBusiness;
   text?: string;
   createdAt?: Date;
 }
 
-export interface ContentReportOptions {
+interface ContentReportOptions {
   reporter?: FactoryUser;
   reason?: ReportBody['reason'];
   note?: string;

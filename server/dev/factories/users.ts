@@ -18,7 +18,7 @@ export interface FactoryUser {
   token: string;
 }
 
-export interface UserOptions {
+interface UserOptions {
   email?: string;
   displayName?: string;
   role?: SessionUser['role'];

@@ -9,7 +9,7 @@ import { createUser, type FactoryUser } from './users.js';
 
 const UNPAID_STATUSES = ['draft', 'pending_payment'];
 
-export interface WatchOptions {
+interface WatchOptions {
   owner?: FactoryUser;
   /** A catalog name or an unlisted brand. Aliases are not resolved. */
   brand?: string;
@@ -24,7 +24,7 @@ export interface WatchOptions {
   createdAt?: Date;
 }
 
-export interface VerifiedWatchOptions extends WatchOptions {
+interface VerifiedWatchOptions extends WatchOptions {
   code?: string;
 }
 

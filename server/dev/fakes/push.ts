@@ -1,6 +1,6 @@
 import type { PushPayload, PushService, PushToken } from '../../src/services/push.js';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   tokens: PushToken[];
   sends: { userIds: string[]; payload: PushPayload }[];
 }

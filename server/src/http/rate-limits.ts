@@ -8,12 +8,12 @@ import { ApiError } from './errors.js';
 const WINDOW_SECONDS = { 'a minute': 60, 'in 15 minutes': 900, 'an hour': 3_600, 'a day': 86_400 };
 type Window = keyof typeof WINDOW_SECONDS;
 
-export interface RateLimit {
+interface RateLimit {
   /** Counts one event for `key`. Throws `rate_limited` past the limit. */
   consumePoint(key: string): Promise<void>;
 }
 
-export interface RefundableRateLimit extends RateLimit {
+interface RefundableRateLimit extends RateLimit {
   /** A limit on failures consumes before the attempt and refunds on success, which has no race. */
   refundPoint(key: string): Promise<void>;
 }

@@ -86,7 +86,7 @@ async function superviseWorkers(dependencies: Dependencies, signal: AbortSignal)
       await executeStatement(pool, 'SELECT graphile_worker.force_unlock_workers(ARRAY[$1])', [
         workerPoolId,
       ]);
-      // Sends the alerts whose job died with an earlier process.
+      // Sends the alerts whose job was interrupted when its process terminated.
       await sendAlertsJob.enqueueJob(pool, {});
       await runWorkers(dependencies, signal, (id) => (workerPoolId = id));
     } catch (error) {

@@ -37,7 +37,7 @@ export function approveBusiness({ pool }: Dependencies, key: ReviewKey): Promise
       reason: null,
       mail: {
         subject: 'Your business is verified',
-        text: `${business.name} is verified. Complete its profile under Profile, My business.`,
+        text: `${business.name} is verified. Its profile, paid-until date and renewal are under Profile, My business.`,
       },
     });
   });

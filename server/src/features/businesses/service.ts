@@ -39,6 +39,16 @@ export async function createBusiness(
   return requireResource(await findBusiness(pool, row.id));
 }
 
+function assertLegalDetailsEditable({ status, listingPaidUntil }: Business): void {
+  assertTransitionAllowed(BUSINESS_TRANSITIONS.editApplication, status);
+  // A business whose verification was revoked is `rejected`, but keeps its followers.
+  if (listingPaidUntil !== null) {
+    throw new ApiError('invalid_transition', {
+      message: 'The legal name and registration number are fixed once verified.',
+    });
+  }
+}
+
 export function editBusiness(
   { pool, brandCatalog }: Dependencies,
   key: OwnedResourceKey,
@@ -49,7 +59,7 @@ export function editBusiness(
     const editedBusiness = { ...business, ...changes };
     assertTransitionAllowed(BUSINESS_TRANSITIONS.editProfile, business.status);
     if (editedBusiness.name !== business.name || editedBusiness.regNumber !== business.regNumber) {
-      assertTransitionAllowed(BUSINESS_TRANSITIONS.editApplication, business.status);
+      assertLegalDetailsEditable(business);
     }
 
     await updateBusiness(transaction, editedBusiness);

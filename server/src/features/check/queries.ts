@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { queryRows, type Database } from '../../db/query.js';
 
-export interface OpenReport {
+interface OpenReport {
   id: string;
   brand: string;
   model: string;

@@ -42,12 +42,19 @@ const REVOKED_NOTICE = renderNotice(
   'It says nothing about who owns the watch today.',
 );
 
+const UNKNOWN_CODE_NOTICE = renderNotice(
+  'warning',
+  'We never issued this certificate code',
+  'If the code is right, the certificate isn’t from Lugmark.',
+);
+
 export function renderCertificatePage(
   config: Config,
   code: string,
   { result, checkedAt, watch, certificate, theftReport }: CheckResult,
 ): string {
   const { heading, advice } = RESULT_CONTENT[result];
+  const notice = certificate ? certificate.revoked && REVOKED_NOTICE : UNKNOWN_CODE_NOTICE;
   const details = renderDetails({
     Brand: watch?.brand,
     Model: watch?.model,
@@ -62,7 +69,6 @@ export function renderCertificatePage(
     documentTitle: 'Lugmark certificate check',
     heading,
     subheading: `Live result · ${formatDate(checkedAt)}, ${checkedAt.slice(11, 16)} UTC`,
-    body: html`${certificate?.revoked && REVOKED_NOTICE} ${details} ${advice}
-    ${renderAppLinks(config, `c/${code}`)}`,
+    body: html`${notice} ${details} ${advice} ${renderAppLinks(config, `c/${code}`)}`,
   });
 }

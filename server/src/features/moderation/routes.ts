@@ -2,7 +2,7 @@ import { defineRoute } from '../../http/route.js';
 import { getQueueCounts } from './queries.js';
 import { queueCountsSchema } from './schemas.js';
 
-/** Each queue and its decisions are in the feature that they moderate. */
+/** The queues and decisions are in watch-reviews, business-reviews and report-reviews. */
 export const moderationRoutes = [
   defineRoute(
     {

@@ -18,6 +18,7 @@ export interface WatchReviewRow {
   registration: RegistrationRow;
   activeRegistration: RegistrationRow | null;
   openTheftReportId: string | null;
+  hasSimilarStolenSerial: boolean;
 }
 
 function buildRegistrationJson(alias: string): string {
@@ -35,7 +36,11 @@ const SELECT_WATCH_REVIEWS = `
     ) AS "activeRegistration",
     (SELECT id FROM theft_reports
      WHERE brand_key = watch.brand_key AND serial = watch.serial AND closed_at IS NULL
-    ) AS "openTheftReportId"
+    ) AS "openTheftReportId",
+    (SELECT count(*) > 0 FROM theft_reports
+     WHERE brand_key = watch.brand_key AND serial <> watch.serial AND closed_at IS NULL
+       AND fold_serial(serial) = fold_serial(watch.serial)
+    ) AS "hasSimilarStolenSerial"
   FROM watches watch
   WHERE status = 'pending_review'`;
 

@@ -33,5 +33,6 @@ export function toWatchReview(
     activeRegistration:
       row.activeRegistration && toRegistration(row.activeRegistration, moderatorId),
     openTheftReportId: row.openTheftReportId,
+    hasSimilarStolenSerial: row.hasSimilarStolenSerial,
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../http/schemas.js';
 import { brandNameSchema } from '../brands/schemas.js';
+import { checkResultSchema } from '../check/schemas.js';
 import { serialSchema } from '../serials/schemas.js';
 import { watchSchema } from '../watches/schemas.js';
 
@@ -29,6 +30,7 @@ export const watchReviewSchema = z
       .union([registrationSchema, z.null()])
       .meta({ description: 'The undisputed registration of the same brand and serial.' }),
     openTheftReportId: idSchema.nullable(),
+    hasSimilarStolenSerial: checkResultSchema.shape.hasSimilarStolenSerial,
   })
   .meta({ id: 'WatchReview' });
 export type WatchReview = z.output<typeof watchReviewSchema>;

@@ -35,7 +35,7 @@ export const proofBodySchema = z.object({
 });
 export type ProofBody = z.output<typeof proofBodySchema>;
 
-export const watchStatusSchema = z
+const watchStatusSchema = z
   .enum([
     'draft',
     'pending_payment',

@@ -107,3 +107,19 @@ describe('logo', () => {
     expect(await getOwnBusiness(member)).toMatchObject({ logo: null });
   });
 });
+
+test('a business whose verification was revoked cannot change its name', async ({
+  pool,
+  createClient,
+}) => {
+  const business = await createBusiness(pool, {
+    status: 'rejected',
+    listingPaidUntil: '2099-01-01',
+  });
+
+  const response = await createClient(business.owner)
+    .patch(`/businesses/${business.id}`)
+    .send({ name: 'Another Name' });
+
+  expect(response.status).toBe(409);
+});

@@ -120,3 +120,9 @@ describe('GET /b/:id', () => {
     expect(page).not.toContain('<script');
   });
 });
+
+test('the page of a code that was never issued says so', async ({ visitor }) => {
+  const { text } = await visitor.get('/c/ZZZZZZZZZZ');
+
+  expect(text).toContain('We never issued this certificate code');
+});

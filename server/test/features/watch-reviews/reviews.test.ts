@@ -233,3 +233,15 @@ describe('brand correction', () => {
     await correctBrand(moderator, unlistedWatch, 'Breitling').expect(409, /This owner already has/);
   });
 });
+
+test('the review warns of a serial that resembles a stolen one', async ({
+  pool,
+  moderator,
+}) => {
+  await createStolenWatch(pool, { serial: '5N08T114' });
+  const watch = await createWatch(pool, { serial: '5NO8T114', status: 'pending_review' });
+
+  const { body } = await moderator.get(`/moderation/watches/${watch.id}`);
+
+  expect(body.hasSimilarStolenSerial).toBe(true);
+});
