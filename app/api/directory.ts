@@ -2,9 +2,7 @@ import { sendRequest } from './client';
 import type { Page, RequestQuery } from './operations';
 import type { FilterOption, Listing } from './schema';
 
-export type DirectoryQuery = RequestQuery<'searchDirectory'>;
-
-export function searchDirectory(query: DirectoryQuery): Promise<Page<Listing>> {
+export function searchDirectory(query: RequestQuery<'searchDirectory'>): Promise<Page<Listing>> {
   return sendRequest('get', '/directory', { query });
 }
 

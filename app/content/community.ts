@@ -1,13 +1,13 @@
 import type { ReportReason, ReportTargetType, ThreadCategory } from '@/app/api/schema';
 
-export const THREAD_CATEGORIES: ThreadCategory[] = ['authentication', 'values', 'buying_selling'];
+export const THREAD_CATEGORIES = ['authentication', 'values', 'buying_selling'] as const;
 export const CATEGORY_LABELS: Record<ThreadCategory, string> = {
   authentication: 'Authentication',
   values: 'Values',
   buying_selling: 'Buying & Selling',
 };
 
-export const REPORT_REASONS: ReportReason[] = ['spam', 'abuse', 'fraud', 'other'];
+export const REPORT_REASONS = ['spam', 'abuse', 'fraud', 'other'] as const;
 export const REASON_LABELS: Record<ReportReason, string> = {
   spam: 'Spam',
   abuse: 'Abuse or harassment',

@@ -57,7 +57,8 @@ export const DECISION_WORDING: Record<Decision, DecisionWording> = {
   },
   suspendAccount: {
     title: 'Suspend for 30 days?',
-    consequence: 'The account can’t post, but can still report a theft. It sees your reason.',
+    consequence:
+      'The account can’t post, but can still report a theft. It sees your reason. Its hidden posts come back, so report any that should go.',
     confirmLabel: 'Suspend account',
     successMessage: 'Account suspended.',
     commonReasons: ['Repeated spam.', 'Abuse of other members.', 'Attempted fraud.'],
@@ -65,7 +66,7 @@ export const DECISION_WORDING: Record<Decision, DecisionWording> = {
   revokeVerification: {
     title: 'Revoke verification?',
     consequence:
-      'The business and its stories leave the directory, and its owner sees your reason.',
+      'The business and its stories leave the directory, and its owner sees your reason. Its hidden forum posts come back.',
     confirmLabel: 'Revoke verification',
     successMessage: 'Verification revoked.',
     commonReasons: ['Confirmed fraud.', 'The business no longer trades.'],

@@ -3,6 +3,7 @@ import { getResultNotices, RESULT_CONTENT } from '@/app/content/checkResults';
 import type { PdfDocument } from '@/app/services/documents';
 import { formatCertificateCode } from '@/app/utils/certificateCode';
 import { formatDate, formatDateTimeWithZone } from '@/app/utils/dates';
+import { getWatchName } from '@/app/utils/watchName';
 import { buildDocument, renderBanner, renderNote, renderTable } from './layout';
 import { html } from './markup';
 
@@ -28,7 +29,7 @@ export function buildCheckRecord(check: CheckResult): PdfDocument {
       'Serial checked': query.serialMasked,
       'Certificate checked': query.code && formatCertificateCode(query.code),
       'Certificate issued': certificate && formatDate(certificate.issuedAt),
-      'Watch on record': watch && `${watch.brand} ${watch.model}, ${watch.serialMasked}`,
+      'Watch on record': watch && `${getWatchName(watch)}, ${watch.serialMasked}`,
       'Stolen on': theftReport && formatDate(theftReport.stolenOn),
       Region: theftReport?.region,
       Reported: theftReport && formatDate(theftReport.reportedAt),

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { LedgerFeedProvider } from '@/app/providers/LedgerFeedProvider';
 import { OverlayProvider } from '@/app/providers/OverlayProvider';
@@ -12,6 +12,12 @@ import type { StackParams } from './routes';
 function createLinking(linkOrigins: string[]): LinkingOptions<StackParams> {
   return {
     prefixes: [createURL('/'), 'lugmark://', ...linkOrigins],
+    // The default times out after 150 ms, and returns the link again when the navigator remounts.
+    getInitialURL() {
+      const url = getLinkingURL();
+      clearInitialURL();
+      return url;
+    },
     // On a cold start from a link, the tabs are below the linked screen, so Back has a target.
     config: {
       initialRouteName: 'Tabs',

@@ -38,7 +38,8 @@ export function SessionProvider({
   initialSession: Session | null;
   children: ReactNode;
 }): ReactElement {
-  const { sessionStorage } = useServices();
+  const services = useServices();
+  const { sessionStorage } = services;
   const queryClient = useQueryClient();
   const [session, setSession] = useState(initialSession);
   const [isExpired, setIsExpired] = useState(false);
@@ -55,10 +56,10 @@ export function SessionProvider({
   }, []);
 
   const endSession = useCallback(async () => {
-    await clearStoredUserData(sessionStorage);
+    await clearStoredUserData(services);
     setSession(null);
     setEndedSessionCount((count) => count + 1);
-  }, [sessionStorage]);
+  }, [services]);
 
   // A layout effect sets the token before the children start their requests.
   useLayoutEffect(() => {

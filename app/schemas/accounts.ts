@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { countCharacters } from '@/app/utils/text';
 import { createTextSchema, MAX_LENGTHS } from './text';
 
-const emailSchema = z.string().trim().check(z.email('Enter a valid e-mail address.'));
+const emailSchema = z.string().trim().email('Enter a valid e-mail address.');
 const enteredPasswordSchema = z.string().min(1, 'Enter your password.');
 const newPasswordSchema = z
   .string()

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { CODE_ALPHABET, CODE_LENGTH, normalizeCertificateCode } from '@/app/utils/certificateCode';
+import { getCertificateCodeError, normalizeCertificateCode } from '@/app/utils/certificateCode';
 import { serialSchema } from './serial';
+import { createCheckedStringSchema } from './text';
 
 export const brandSchema = z.string().min(1, 'Choose the brand.');
 
@@ -8,14 +9,5 @@ export const serialFormSchema = z.object({ serial: serialSchema });
 export const serialCheckSchema = z.object({ brand: brandSchema, serial: serialSchema });
 
 export const certificateCheckSchema = z.object({
-  code: z
-    .string()
-    .overwrite(normalizeCertificateCode)
-    .min(1, 'Enter the certificate code.')
-    .length(CODE_LENGTH, `A certificate code has ${CODE_LENGTH} letters and digits.`)
-    .superRefine((code, context) => {
-      const invalidCharacter = [...code].find((character) => !CODE_ALPHABET.includes(character));
-      if (invalidCharacter)
-        context.addIssue(`A certificate code never contains “${invalidCharacter}”. Read it again.`);
-    }),
+  code: createCheckedStringSchema(getCertificateCodeError).transform(normalizeCertificateCode),
 });

@@ -17,7 +17,7 @@ export const storySchema = z.object({
 
 export const reportSchema = z.object({
   subject: z.enum(['post', 'account']),
-  reason: z.string().pipe(z.enum(REPORT_REASONS, 'Choose a reason.')),
+  reason: z.string().pipe(z.enum(REPORT_REASONS, { message: 'Choose a reason.' })),
   note: createTextSchema('note', MAX_LENGTHS.note, 0),
 });
 

@@ -22,7 +22,11 @@ export const MAX_LENGTHS = {
 };
 
 /** Trimmed text. With a `minLength` of 0, the field is optional. */
-export function createTextSchema(label: string, maxLength: number, minLength = 1): z.ZodString {
+export function createTextSchema(
+  label: string,
+  maxLength: number,
+  minLength = 1,
+): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -32,4 +36,14 @@ export function createTextSchema(label: string, maxLength: number, minLength = 1
       (text) => countCharacters(text) <= maxLength,
       `Use at most ${formatNumber(maxLength)} characters.`,
     );
+}
+
+/** A string for which `getError` returns a message if it is invalid, and otherwise null. */
+export function createCheckedStringSchema(
+  getError: (input: string) => string | null,
+): z.ZodType<string> {
+  return z.string().superRefine((input, context) => {
+    const message = getError(input);
+    if (message !== null) context.addIssue({ code: 'custom', message });
+  });
 }

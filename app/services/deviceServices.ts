@@ -1,5 +1,6 @@
 import { Linking, Share } from 'react-native';
 import { DeviceDatePicker } from './DeviceDatePicker';
+import { deleteCachedFiles } from './cachedFiles';
 import { deviceDocuments } from './documents';
 import { devicePhotos } from './photos';
 import { secureSessionStorage } from './sessionStorage';
@@ -12,5 +13,6 @@ export const deviceServices: Omit<Services, 'config' | 'billing' | 'notification
   photos: devicePhotos,
   DatePicker: DeviceDatePicker,
   shareText: (message) => Share.share({ message }),
+  deleteCachedFiles,
   openSettings: () => Linking.openSettings(),
 };

@@ -23,5 +23,6 @@ export interface Services {
   photos: PhotoService;
   DatePicker: ComponentType<DatePickerProps>;
   shareText: (message: string) => Promise<unknown>;
+  deleteCachedFiles: () => Promise<void>;
   openSettings: () => Promise<void>;
 }

@@ -7,9 +7,9 @@ const historyEntrySchema = z.union([
     brand: z.string(),
     serial: z.string(),
     serialMasked: z.string(),
-    checkedAt: z.iso.datetime(),
+    checkedAt: z.string().datetime(),
   }),
-  z.object({ code: z.string(), checkedAt: z.iso.datetime() }),
+  z.object({ code: z.string(), checkedAt: z.string().datetime() }),
 ]);
 export type HistoryEntry = z.output<typeof historyEntrySchema>;
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import type { Session } from '@/app/api/schema';
 import type { SessionStorage } from '@/app/services/sessionStorage';
+import type { Services } from '@/app/services/types';
 import { storedCheckHistory } from './checkHistory';
 import { storedWatchCache } from './watchCache';
 
@@ -14,8 +15,8 @@ const sessionSchema = z.object({
     displayName: z.string(),
     role: z.enum(['member', 'business', 'moderator']),
     pushOptIn: z.boolean(),
-    createdAt: z.iso.datetime(),
-    suspension: z.object({ endsAt: z.iso.datetime(), reason: z.string() }).nullable(),
+    createdAt: z.string().datetime(),
+    suspension: z.object({ endsAt: z.string().datetime(), reason: z.string() }).nullable(),
   }),
 });
 
@@ -28,10 +29,14 @@ export async function loadStoredSession(sessionStorage: SessionStorage): Promise
   }
 }
 
-export async function clearStoredUserData(sessionStorage: SessionStorage): Promise<void> {
-  // A failure of one store must not keep the other from being cleared.
+export async function clearStoredUserData({
+  sessionStorage,
+  deleteCachedFiles,
+}: Services): Promise<void> {
+  // A failure of one store must not keep the others from being cleared.
   await Promise.allSettled([
     sessionStorage.deleteSession(),
+    deleteCachedFiles(),
     AsyncStorage.multiRemove([storedCheckHistory.key, storedWatchCache.key]),
   ]);
 }

@@ -20,15 +20,15 @@ const watchSummarySchema = z.object({
   ]),
   hasFailedPayment: z.boolean(),
   certificate: z
-    .object({ code: z.string(), issuedAt: z.iso.datetime(), url: z.string() })
+    .object({ code: z.string(), issuedAt: z.string().datetime(), url: z.string() })
     .nullable(),
-  theftReport: z.object({ reportedAt: z.iso.datetime() }).nullable(),
+  theftReport: z.object({ reportedAt: z.string().datetime() }).nullable(),
 });
 export type WatchSummary = z.output<typeof watchSummarySchema>;
 
 const watchCacheSchema = z.object({
   ownerId: z.string(),
-  updatedAt: z.iso.datetime(),
+  updatedAt: z.string().datetime(),
   watches: z.array(watchSummarySchema),
 });
 export type WatchCache = z.output<typeof watchCacheSchema>;

@@ -1,15 +1,25 @@
-export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-export const CODE_LENGTH = 10;
+import { normalizeIdentifier } from './identifier';
 
-const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LENGTH = 10;
+
 const CODE_IN_LINK = /\/c\/([a-z0-9-]+)/i;
-// Spaces, dots, zero-width and directional marks, and dashes.
-const SEPARATORS = /[\s.\u200b-\u2015\u202a-\u202e\u2060-]/g;
 
 /** Accepts lowercase, separators and a pasted link. */
 export function normalizeCertificateCode(input: string): string {
-  const code = CODE_IN_LINK.exec(input)?.[1] ?? input;
-  return code.normalize('NFKC').toUpperCase().replace(SEPARATORS, '');
+  return normalizeIdentifier(CODE_IN_LINK.exec(input)?.[1] ?? input);
+}
+
+export function getCertificateCodeError(input: string): string | null {
+  const code = normalizeCertificateCode(input);
+  if (code === '') return 'Enter the certificate code.';
+  if (code.length !== CODE_LENGTH)
+    return `A certificate code has ${CODE_LENGTH} letters and digits.`;
+
+  const invalidCharacter = [...code].find((character) => !CODE_ALPHABET.includes(character));
+  return invalidCharacter
+    ? `A certificate code never contains “${invalidCharacter}”. Read it again.`
+    : null;
 }
 
 /** Returns the code in a bare code or in one of our own links, and null for any other QR code. */
@@ -18,8 +28,7 @@ export function parseScannedCode(data: string, linkOrigins: string[]): string | 
   const isOwnLink = linkPrefixes.some((prefix) => data.toLowerCase().startsWith(prefix));
   if (data.includes('/') && !isOwnLink) return null;
 
-  const code = normalizeCertificateCode(data);
-  return CODE_PATTERN.test(code) ? code : null;
+  return getCertificateCodeError(data) === null ? normalizeCertificateCode(data) : null;
 }
 
 /** "K7MQ4XH9TD" → "K7MQ4 XH9TD". */

@@ -36,6 +36,7 @@ export function createBrowserServices(): Partial<Services> {
       await setStringAsync(message);
       showToast('Copied, because the browser preview has no share sheet.');
     },
+    deleteCachedFiles: async () => undefined,
     openSettings: async () => showToast('Change this permission in the browser’s site settings.'),
   };
 }

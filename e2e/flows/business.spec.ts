@@ -92,7 +92,7 @@ test('an application is listed after a declined payment, a rejection and a corre
     await openModerationItem(moderatorPage, 'Businesses', /Haddad Horology/);
     await expect(getText(moderatorPage, '12840971')).toBeVisible();
     await pressButton(moderatorPage, 'Approve');
-    await getText(moderatorPage, 'Business approved and listed.').waitFor();
+    await getText(moderatorPage, 'Business approved.').waitFor();
   });
 
   await searchDirectory(page, 'haddad');

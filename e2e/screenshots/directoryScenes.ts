@@ -1,5 +1,5 @@
 import { addPhoto } from '../support/actions.js';
-import type { Scene, Step } from './scene.js';
+import { runSteps, type Scene, type Step } from './scene.js';
 
 const directory = 'See all verified businesses';
 const myBusiness = [{ tab: 'Profile' }, /My business/];
@@ -32,6 +32,7 @@ export const directoryScenes: Scene[] = [
   { name: 'directory-cities', steps: [directory, 'All cities'] },
   { name: 'directory-filters', account: 'owner', steps: [directory, 'Filters'] },
   { name: 'business-profile', steps: [/Atelier Keller/], dataPath: /^\/directory\/[\w-]{36}$/ },
+  { name: 'business-unlisted', linkPath: '/b/00000000-0000-4000-8000-000000000000', steps: [] },
   { name: 'verification-guide', steps: [directory, 'How we verify'] },
   {
     name: 'followed',
@@ -50,7 +51,12 @@ export const directoryScenes: Scene[] = [
     sql: `UPDATE businesses SET status = 'rejected', reject_reason = 'The ID has expired.'`,
     steps: myBusiness,
   },
-  { name: 'my-business', account: 'dealer', steps: myBusiness },
+  {
+    name: 'my-business',
+    account: 'dealer',
+    steps: [(page) => runSteps(page, [{ tab: 'Profile' }, /My business|List your business/])],
+    dataPath: /^\/businesses$/,
+  },
   {
     name: 'my-business-lapsed',
     account: 'dealer',

@@ -28,7 +28,7 @@ interface Fixtures {
   openApp: (options?: AppOptions) => Promise<Page>;
 }
 
-export async function createAccountSession(server: TestServer, account: string) {
+async function createAccountSession(server: TestServer, account: string) {
   const response = await createServerClient(server)
     .post('/auth/login')
     .send({ email: `${account}@lugmark.test`, password: PASSWORD })

@@ -22,7 +22,7 @@ export const SERIAL = 'AB1234CD';
 export const MASKED_SERIAL = 'AB••••CD';
 export const CERTIFICATE_CODE = 'K7MQ4XH9TD';
 export const CERTIFICATE_URL = `${API_URL}/c/${CERTIFICATE_CODE}`;
-export const TIMESTAMP = '2026-06-01T00:00:00.000Z';
+const TIMESTAMP = '2026-06-01T00:00:00.000Z';
 export const CERTIFICATE = { code: CERTIFICATE_CODE, issuedAt: TIMESTAMP, url: CERTIFICATE_URL };
 
 const PUBLIC_WATCH = { brand: 'Omega', model: 'Seamaster', serialMasked: MASKED_SERIAL };
@@ -207,6 +207,7 @@ export const buildWatchReview = defineFactory<WatchReview>({
   brandSuggestions: [],
   activeRegistration: null,
   openTheftReportId: null,
+  hasSimilarStolenSerial: false,
 });
 
 export const buildReportReview = defineFactory<ReportReview>({

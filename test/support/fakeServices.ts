@@ -54,6 +54,7 @@ export function createFakeServices(): Services {
     },
     DatePicker: () => null,
     shareText: jest.fn(async () => undefined),
+    deleteCachedFiles: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
   };
 }

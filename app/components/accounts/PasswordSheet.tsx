@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { reauthenticateUser } from '@/app/api/accounts';
 import { PasswordField, Sheet, SubmitButton } from '@/app/components/ui';
+import { useAuthentication } from '@/app/hooks/accounts/useAuthentication';
 import { useForm } from '@/app/hooks/ui/useForm';
 import { reauthenticationSchema } from '@/app/schemas/accounts';
 
@@ -9,6 +9,7 @@ export function PasswordSheet({
 }: {
   onClose: (isAuthenticated?: true) => void;
 }): ReactElement {
+  const { reauthenticateUser } = useAuthentication();
   const form = useForm({
     schema: reauthenticationSchema,
     initialValues: { password: '' },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Button, Card, Column, FormError, Row, Text } from '@/app/components/ui';
 import { useForm } from '@/app/hooks/ui/useForm';
 import { serialFormSchema } from '@/app/schemas/check';
@@ -8,6 +8,7 @@ interface SerialComparisonCardProps {
   title: string;
   message: string;
   initialSerial?: string;
+  onSerialChange?: (serial: string) => void;
   onCompare: (serial: string) => unknown;
   children?: ReactNode;
 }
@@ -16,6 +17,7 @@ export function SerialComparisonCard({
   title,
   message,
   initialSerial = '',
+  onSerialChange,
   onCompare,
   children,
 }: SerialComparisonCardProps): ReactElement {
@@ -24,6 +26,7 @@ export function SerialComparisonCard({
     initialValues: { serial: initialSerial },
     onSubmit: ({ serial }) => onCompare(serial),
   });
+  useEffect(() => onSerialChange?.(form.values.serial), [form.values.serial, onSerialChange]);
   return (
     <Card gap="md">
       <Column gap="xs">

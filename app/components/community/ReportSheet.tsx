@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { createReport } from '@/app/api/reports';
 import {
   Column,
   FieldFrame,
@@ -13,6 +12,7 @@ import {
 import { REASON_LABELS, REPORT_REASONS } from '@/app/content/community';
 import type { Account } from '@/app/hooks/community/useBlocks';
 import type { PostReference } from '@/app/hooks/community/usePostDeletion';
+import { useSendReport } from '@/app/hooks/community/useSendReport';
 import { useForm } from '@/app/hooks/ui/useForm';
 import { reportSchema } from '@/app/schemas/community';
 
@@ -23,13 +23,14 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ author, post, onClose }: ReportSheetProps): ReactElement {
+  const sendReport = useSendReport();
   const form = useForm({
     schema: reportSchema,
     initialValues: { subject: 'post', reason: '', note: '' },
     async onSubmit({ subject, reason, note }) {
       const target =
         post && subject === 'post' ? post : ({ type: 'account', id: author.id } as const);
-      await createReport({ targetType: target.type, targetId: target.id, reason, note });
+      await sendReport({ targetType: target.type, targetId: target.id, reason, note });
       showToast('Thank you. A moderator will take a look.');
       onClose();
     },

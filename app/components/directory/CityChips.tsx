@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useFilterPicker } from '@/app/components/filters/FilterChip';
 import { Chip, HorizontalScroll } from '@/app/components/ui';
 import { citySource } from '@/app/hooks/directory/useDirectory';
 import { useFilterOptions } from '@/app/hooks/ui/useFilterOptions';
+import { useFilterPicker } from '@/app/hooks/ui/useFilterPicker';
 import { formatNumber } from '@/app/utils/text';
 
 const VISIBLE_CITY_COUNT = 6;

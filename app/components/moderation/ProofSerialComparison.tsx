@@ -1,16 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { compareProofSerial } from '@/app/api/moderation';
 import { SerialComparisonCard } from '@/app/components/check/SerialComparisonCard';
 import { Notice } from '@/app/components/ui';
+import { useProofSerialComparison } from '@/app/hooks/moderation/useProofSerialComparison';
 import { useAnnouncement } from '@/app/hooks/ui/useAnnouncement';
 
 export function ProofSerialComparison({ watchId }: { watchId: string }): ReactElement {
-  const {
-    data,
-    variables: comparedSerial,
-    mutateAsync,
-  } = useMutation({ mutationFn: (serial: string) => compareProofSerial(watchId, serial) });
+  const { data, variables: comparedSerial, mutateAsync } = useProofSerialComparison(watchId);
   const title = data && (data.isMatch ? 'Match' : 'Mismatch');
   useAnnouncement(title);
   return (

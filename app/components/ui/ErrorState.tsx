@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/app/hooks/ui/useAnnouncement';
 import { formatDuration } from '@/app/utils/dates';
 import { StateMessage, type StateMessageProps } from './StateMessage';
 
-export interface ErrorStateProps {
+interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
   offlineMessage?: string;

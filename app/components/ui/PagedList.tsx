@@ -85,7 +85,11 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom },
+        query.isPlaceholder && styles.placeholder,
+      ]}
       {...listProps}
     />
   );
@@ -94,5 +98,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg },
   header: { marginBottom: spacing.md },
+  placeholder: { opacity: 0.45 },
   itemGap: { height: spacing.md },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '@/app/hooks/ui/useBottomPadding';
+import { useIsScrolled } from '@/app/hooks/ui/useIsScrolled';
 import { useRefreshControl } from '@/app/hooks/ui/useRefreshControl';
 import { spacing, useColors, type GradientName, type SpacingName } from '@/app/styles';
 import { Header, TitleBar } from './Header';
 import { Column } from './Layout';
-import { StatusBarBackdrop, useIsScrolled } from './StatusBarBackdrop';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 /** The root of every screen. It shrinks above the keyboard on both platforms, as Android is edge-to-edge. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -39,7 +39,7 @@ interface ScrollScreenProps {
   headerGradient?: GradientName;
   footer?: ReactNode;
   gap?: SpacingName;
-  onRefresh?: () => Promise<unknown>;
+  onRefresh?: () => Promise<Error | null>;
   children: ReactNode;
 }
 

@@ -9,7 +9,13 @@ import {
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  FadeOut,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '@/app/hooks/ui/useBottomPadding';
 import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '@/app/styles';
@@ -20,6 +26,8 @@ import { Text } from './Text';
 
 const DISMISS_DRAG_DISTANCE = 100;
 const TIMING = { duration: ANIMATION_DURATION_MS };
+const SCRIM_EXIT = FadeOut.duration(ANIMATION_DURATION_MS);
+const PANEL_EXIT = SlideOutDown.duration(ANIMATION_DURATION_MS);
 
 interface SheetProps {
   title: string;
@@ -61,7 +69,7 @@ export function Sheet({
   const heading = (
     <Column gap="xs">
       <Row justify="space-between">
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" numberOfLines={3}>
           {title}
         </Text>
         {!actions && (
@@ -79,52 +87,54 @@ export function Sheet({
       behavior="padding"
       style={[styles.container, { paddingTop: top + spacing.xl }]}
     >
-      <Animated.View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
-      >
+      <Animated.View aria-hidden exiting={SCRIM_EXIT} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+        />
         <Pressable
           tabIndex={-1}
           style={styles.fill}
           onPress={() => (actions ? Keyboard.dismiss() : onDismiss())}
         />
       </Animated.View>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        style={[
-          styles.panel,
-          isList && styles.fill,
-          { paddingBottom, backgroundColor: colors.surface },
-          panelStyle,
-        ]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.handleArea}>
-            <View style={[styles.handle, { backgroundColor: colors.border }]} />
-          </View>
-        </GestureDetector>
-        {isList ? (
-          <View style={[styles.fill, styles.content]}>
-            {heading}
-            {children}
-          </View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {heading}
-            {children}
-          </ScrollView>
-        )}
-        {actions ? (
-          <Column gap="sm" style={styles.actions}>
-            {actions}
-            <Button label="Cancel" variant="plain" size="medium" onPress={onDismiss} />
-          </Column>
-        ) : null}
+      <Animated.View exiting={PANEL_EXIT} style={[styles.panelFrame, isList && styles.fill]}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[
+            styles.panel,
+            isList && styles.fill,
+            { paddingBottom, backgroundColor: colors.surface },
+            panelStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.handleArea}>
+              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            </View>
+          </GestureDetector>
+          {isList ? (
+            <View style={[styles.fill, styles.content]}>
+              {heading}
+              {children}
+            </View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {heading}
+              {children}
+            </ScrollView>
+          )}
+          {actions ? (
+            <Column gap="sm" style={styles.actions}>
+              {actions}
+              <Button label="Cancel" variant="plain" size="medium" onPress={onDismiss} />
+            </Column>
+          ) : null}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -133,6 +143,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  panelFrame: { flexShrink: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handleArea: { alignItems: 'center', paddingVertical: spacing.md },
   handle: { width: 40, height: 5, borderRadius: radius.round },

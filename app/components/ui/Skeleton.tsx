@@ -13,7 +13,7 @@ interface SkeletonProps {
   borderRadius?: number;
 }
 
-export function Skeleton({
+function Skeleton({
   width = '100%',
   height = 14,
   borderRadius = radius.field,

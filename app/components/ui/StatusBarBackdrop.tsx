@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients, useColors, type GradientName } from '@/app/styles';
 
@@ -8,21 +8,6 @@ export function StatusBarBackdrop({ gradient }: { gradient?: GradientName }): Re
   const colors = useColors();
   const backgroundColor = gradient ? gradients[gradient][0] : colors.headerBackground;
   return <View style={[styles.backdrop, { height: useSafeAreaInsets().top, backgroundColor }]} />;
-}
-
-/** Whether the scroll view that receives the returned props has left its top. */
-export function useIsScrolled(): [
-  boolean,
-  Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>,
-] {
-  const [isScrolled, setIsScrolled] = useState(false);
-  return [
-    isScrolled,
-    {
-      scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y !== 0),
-    },
-  ];
 }
 
 const styles = StyleSheet.create({ backdrop: { position: 'absolute', top: 0, left: 0, right: 0 } });

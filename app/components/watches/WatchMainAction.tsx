@@ -72,11 +72,19 @@ export function WatchMainAction({ watch }: { watch: WatchSummary }): ReactElemen
       );
     case 'recovered':
       return (
-        <Button
-          label="Confirm recovery"
-          isLoading={recoveryConfirmation.isPending}
-          onPress={recoveryConfirmation.mutate}
-        />
+        <>
+          <Button
+            label="Confirm recovery"
+            isLoading={recoveryConfirmation.isPending}
+            onPress={recoveryConfirmation.mutate}
+          />
+          <Button
+            label="Report stolen again"
+            variant="plain"
+            size="medium"
+            onPress={startTheftReport}
+          />
+        </>
       );
   }
 }

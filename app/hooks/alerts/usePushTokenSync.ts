@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { registerPushToken } from '@/app/api/accounts';
+import { showWarningToast } from '@/app/components/ui';
 import { useIsOnline } from '@/app/hooks/ui/useIsOnline';
 import { useServices } from '@/app/providers/ServicesProvider';
 import { useSession } from '@/app/providers/SessionProvider';
@@ -15,6 +16,8 @@ export function usePushTokenSync(): void {
       if (await notifications.requestPermission())
         await registerPushToken(await notifications.getPushToken());
     },
+    retry: 3,
+    onError: () => showWarningToast('We couldn’t set up stolen alerts on this phone.'),
   });
   useEffect(() => {
     if (isOptedIn && isOnline) registerPhone();

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listBrands } from '@/app/api/check';
+import { listBrands } from '@/app/api/brands';
 import type { Brand } from '@/app/api/schema';
 import { useCheckHistory } from '@/app/hooks/check/useCheckHistory';
 import { queryKeys } from '@/app/hooks/queryKeys';

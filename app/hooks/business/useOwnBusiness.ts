@@ -6,6 +6,7 @@ import {
   submitApplication,
   updateBusiness,
 } from '@/app/api/businesses';
+import { hasErrorCode } from '@/app/api/errors';
 import type { RequestBody } from '@/app/api/operations';
 import type { Business } from '@/app/api/schema';
 import { showErrorToast } from '@/app/components/ui';
@@ -40,8 +41,11 @@ export function useSaveApplication(
   businessId: string | undefined,
 ): (body: RequestBody<'createBusiness'>) => Promise<void> {
   const cacheBusiness = useCacheBusiness();
-  return (body) =>
-    (businessId ? updateBusiness(businessId, body) : createBusiness(body)).then(cacheBusiness);
+  return async (body) => {
+    // After a lost response, the business exists although the form has no id.
+    const id = businessId ?? (await findOwnBusiness())?.id;
+    cacheBusiness(await (id ? updateBusiness(id, body) : createBusiness(body)));
+  };
 }
 
 export function useSaveBusinessProfile(
@@ -53,7 +57,13 @@ export function useSaveBusinessProfile(
 
 export function useSubmitApplication(businessId: string): UseMutationResult<Business, Error, void> {
   return useMutation({
-    mutationFn: () => submitApplication(businessId),
+    mutationFn: () =>
+      submitApplication(businessId).catch(async (error) => {
+        // After a lost response, the application is already submitted.
+        const business = hasErrorCode(error, 'invalid_transition') && (await findOwnBusiness());
+        if (business) return business;
+        throw error;
+      }),
     onSuccess: useCacheBusiness(),
     onError: showErrorToast,
   });

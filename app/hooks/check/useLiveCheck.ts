@@ -31,9 +31,12 @@ export function useLiveCheck(query: CheckQuery): Resource<CheckResult> {
   const recordCheck = useEffectEvent(
     ({ result, checkedAt, query: { code, brand, serialMasked } }: CheckResult) => {
       void notificationAsync(FEEDBACK_BY_RESULT[result]);
-      if (code) addEntry({ code, checkedAt });
-      else if (brand && serialMasked && query.serial)
+      // A compared serial is recorded itself, because its certificate may be for another watch.
+      if (brand && serialMasked && query.serial) {
         addEntry({ brand, serial: query.serial, serialMasked, checkedAt });
+      } else if (code) {
+        addEntry({ code, checkedAt });
+      }
     },
   );
   useEffect(() => {
@@ -44,6 +47,6 @@ export function useLiveCheck(query: CheckQuery): Resource<CheckResult> {
   return {
     data: check,
     error: isOnline ? requestError : createNetworkError(),
-    refetch: () => refetch(),
+    refetch: () => refetch().then((result) => result.error),
   };
 }

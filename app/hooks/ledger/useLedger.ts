@@ -6,8 +6,9 @@ import type { FilterOptionSource } from '@/app/hooks/ui/useFilterOptions';
 import { useIsOnline } from '@/app/hooks/ui/useIsOnline';
 import { usePagedQuery, type PagedQuery } from '@/app/hooks/ui/usePagedQuery';
 import { useResource, type Resource } from '@/app/hooks/ui/useResource';
+import { toComparisonKey } from '@/app/utils/text';
 
-export interface LedgerFilters {
+interface LedgerFilters {
   q: string;
   brand: string;
   model: string;
@@ -20,7 +21,7 @@ export function useLedger(filters: LedgerFilters): PagedQuery<LedgerEntry> {
     ? queryKeys.filteredLedger
     : queryKeys.unfilteredLedger;
   const ledger = usePagedQuery(
-    [...keyPrefix, filters, isOnline],
+    [...keyPrefix, toComparisonKey(filters.brand), filters, isOnline],
     (cursor) => searchLedger({ ...filters, cursor }),
     { enabled: isOnline, gcTime: 0 },
   );
@@ -31,8 +32,11 @@ export function useLedger(filters: LedgerFilters): PagedQuery<LedgerEntry> {
 
 export function useLedgerEntry(id: string): Resource<LedgerEntry> {
   const isOnline = useIsOnline();
-  const entry = useResource([...queryKeys.ledgerEntry, id], () => getLedgerEntry(id));
-  return isOnline ? entry : { ...entry, data: undefined, error: createNetworkError() };
+  const entry = useResource([...queryKeys.ledgerEntry, id], () => getLedgerEntry(id), {
+    gcTime: 0,
+  });
+  const error = isOnline ? entry.error : createNetworkError();
+  return error ? { ...entry, error, data: undefined } : entry;
 }
 
 export const ledgerBrandSource: FilterOptionSource = {

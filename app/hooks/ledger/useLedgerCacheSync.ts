@@ -1,4 +1,9 @@
-import { useQueryClient, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type Query,
+  type QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { CheckResult, LedgerEntry, LedgerEvent } from '@/app/api/schema';
 import { queryKeys } from '@/app/hooks/queryKeys';
@@ -34,6 +39,18 @@ function mayAffectCheck(entry: LedgerEntry, check: CheckResult | undefined): boo
   );
 }
 
+/** Edits a loaded list. A list in any other state is fetched again. */
+function updateList(
+  queryClient: QueryClient,
+  { queryKey, state }: Query,
+  updateEntries: (entries: LedgerEntry[], pageIndex: number) => LedgerEntry[],
+): void {
+  // A response in flight would overwrite the edit, and an edit would mark a failed list as current.
+  const isLoaded = state.status === 'success' && state.fetchStatus === 'idle';
+  if (isLoaded) updatePagedItems(queryClient, queryKey, updateEntries);
+  else void restartQueries(queryClient, { queryKey });
+}
+
 function applyEvent(queryClient: QueryClient, event: LedgerEvent): void {
   if (event.type === 'resync') {
     void restartQueries(queryClient, { queryKey: queryKeys.ledger });
@@ -42,19 +59,22 @@ function applyEvent(queryClient: QueryClient, event: LedgerEvent): void {
   }
 
   const { entry } = event;
+  const queryCache = queryClient.getQueryCache();
   if (event.type === 'reported') {
-    updatePagedItems<LedgerEntry>(queryClient, queryKeys.unfilteredLedger, (items, pageIndex) =>
-      pageIndex === 0 ? [entry, ...items] : items,
-    );
+    for (const list of queryCache.findAll({ queryKey: queryKeys.unfilteredLedger })) {
+      updateList(queryClient, list, (items, pageIndex) =>
+        pageIndex === 0 ? [entry, ...items] : items,
+      );
+    }
   } else {
-    updatePagedItems<LedgerEntry>(queryClient, queryKeys.ledgerLists, (items) =>
-      items.filter((item) => item.id !== entry.id),
-    );
+    for (const list of queryCache.findAll({ queryKey: queryKeys.ledgerLists })) {
+      updateList(queryClient, list, (items) => items.filter((item) => item.id !== entry.id));
+    }
     void restartQueries(queryClient, { queryKey: [...queryKeys.ledgerEntry, entry.id] });
   }
-  for (const [queryKey, check] of queryClient.getQueriesData<CheckResult>({
-    queryKey: queryKeys.check,
-  })) {
+
+  const checks = queryClient.getQueriesData<CheckResult>({ queryKey: queryKeys.check });
+  for (const [queryKey, check] of checks) {
     if (mayAffectCheck(entry, check)) void restartQueries(queryClient, { queryKey });
   }
 }
@@ -62,19 +82,25 @@ function applyEvent(queryClient: QueryClient, event: LedgerEvent): void {
 /** Returns a function that applies ledger events to the loaded ledger and to open check results. */
 export function useLedgerCacheSync(): (events: LedgerEvent[]) => void {
   const queryClient = useQueryClient();
+  const reportedBrandKeys = useRef(new Set<string>());
   const refetchTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(refetchTimer.current), []);
 
-  return (events) => {
-    // A response that is in flight would overwrite the entries that the events change.
-    const isListFetching = queryClient.isFetching({ queryKey: queryKeys.unfilteredLedger }) > 0;
-    for (const event of events) applyEvent(queryClient, event);
-    if (isListFetching) void restartQueries(queryClient, { queryKey: queryKeys.unfilteredLedger });
+  function refetchFilteredLists(): void {
+    // A list without a brand filter has the empty key.
+    for (const brandKey of ['', ...reportedBrandKeys.current]) {
+      void restartQueries(queryClient, { queryKey: [...queryKeys.filteredLedger, brandKey] });
+    }
+    reportedBrandKeys.current.clear();
+    refetchTimer.current = undefined;
+  }
 
-    if (!events.some((event) => event.type === 'reported')) return;
-    refetchTimer.current ??= setTimeout(() => {
-      refetchTimer.current = undefined;
-      void restartQueries(queryClient, { queryKey: queryKeys.filteredLedger });
-    }, REFETCH_DELAY_MS);
+  return (events) => {
+    for (const event of events) {
+      applyEvent(queryClient, event);
+      if (event.type !== 'reported') continue;
+      reportedBrandKeys.current.add(toComparisonKey(event.entry.brand));
+      refetchTimer.current ??= setTimeout(refetchFilteredLists, REFETCH_DELAY_MS);
+    }
   };
 }

@@ -48,7 +48,7 @@ export function useBusinessApproval(id: string): UseMutationResult<void, Error, 
   const finishDecision = useFinishDecision(useNavigation().goBack);
   return useMutation({
     mutationFn: () => approveBusiness(id),
-    onSuccess: () => finishDecision('Business approved and listed.'),
+    onSuccess: () => finishDecision('Business approved.'),
     onError: showErrorToast,
   });
 }

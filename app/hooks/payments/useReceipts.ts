@@ -5,6 +5,7 @@ import { ApiError } from '@/app/api/errors';
 import { recordPayment } from '@/app/api/payments';
 import type { PaymentPurpose } from '@/app/api/schema';
 import { getWatch } from '@/app/api/watches';
+import { queryKeys } from '@/app/hooks/queryKeys';
 import { useServices } from '@/app/providers/ServicesProvider';
 import { useSession } from '@/app/providers/SessionProvider';
 import { getStoredReceipts, type PendingReceipt } from '@/app/storage/pendingReceipts';
@@ -31,13 +32,16 @@ export function useSendReceipt(): (
   return async (purpose, receipt) => {
     try {
       await recordPayment({ purpose, status: 'succeeded', ...receipt });
-      await billing.finishPurchase(receipt.providerRef);
-      await discardReceipt(receipt);
     } catch (error) {
       // A 409 is final: the receipt is used, or the target needs no payment.
       if (error instanceof ApiError && error.details.status === 409) await discardReceipt(receipt);
       throw error;
     }
+    // The payment is recorded, so neither failure may show it as failed.
+    await Promise.allSettled([
+      billing.finishPurchase(receipt.providerRef),
+      discardReceipt(receipt),
+    ]);
   };
 }
 
@@ -55,8 +59,9 @@ export function useReceiptSync(): void {
     const business = await findOwnBusiness();
     const isListing = business?.id === receipt.targetId;
     const { status } = isListing ? business : await getWatch(receipt.targetId);
-    if (status !== 'pending_payment')
-      await sendReceipt(isListing ? 'listing' : 'watch_registration', receipt);
+    if (status === 'pending_payment') return;
+    await sendReceipt(isListing ? 'listing' : 'watch_registration', receipt);
+    await queryClient.invalidateQueries({ queryKey: queryKeys.ownBusiness });
   }
 
   const { mutate: finishPaidPurchases } = useMutation({

@@ -24,7 +24,7 @@ interface Form<Values> extends FormSubmission {
 }
 
 interface FormOptions<Values, Output> {
-  schema: z.ZodType<Output, Values>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Values>;
   initialValues: NoInfer<Values>;
   onSubmit: (output: NoInfer<Output>) => unknown;
   /** By default, the submitted values stay in the form and count as saved. */
@@ -74,7 +74,11 @@ export function useForm<Values extends Record<string, unknown>, Output>({
   });
 
   function submitForm(): void {
-    if (!formik.isSubmitting) void formik.submitForm();
+    if (formik.isSubmitting) return;
+    // Focusing scrolls the field into view, where its error would otherwise go unseen.
+    const [invalidName] = Object.keys(validateValues(formik.values));
+    if (invalidName) inputs.current[invalidName]?.focus();
+    void formik.submitForm();
   }
 
   function getError(name: string): string | undefined {

@@ -16,10 +16,13 @@ export interface PagedQuery<Item> {
   loadedAt: number;
   /** A failed first load or refresh. */
   error: Error | null;
+  /** The items are those of the previous key. */
+  isPlaceholder: boolean;
   hasNextPage: boolean;
   hasNextPageFailed: boolean;
   loadNextPage: () => void;
-  refetch: () => Promise<unknown>;
+  /** Resolves to the error of a failed request. */
+  refetch: () => Promise<Error | null>;
 }
 
 interface PagedQueryOptions {
@@ -39,6 +42,7 @@ export function usePagedQuery<Item extends { id: string }>(
     data,
     dataUpdatedAt,
     error,
+    isPlaceholderData,
     hasNextPage,
     isFetchNextPageError,
     isFetchingNextPage,
@@ -65,12 +69,13 @@ export function usePagedQuery<Item extends { id: string }>(
     isLoaded: data !== undefined,
     loadedAt: dataUpdatedAt,
     error: isFetchNextPageError ? null : error,
+    isPlaceholder: isPlaceholderData,
     hasNextPage,
     hasNextPageFailed: isFetchNextPageError && !isFetchingNextPage,
     loadNextPage() {
       if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
     },
-    refetch: () => refetch(),
+    refetch: () => refetch().then((result) => result.error),
   };
 }
 

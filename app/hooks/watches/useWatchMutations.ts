@@ -1,10 +1,12 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { hasErrorCode } from '@/app/api/errors';
 import type { RequestBody } from '@/app/api/operations';
 import type { Watch } from '@/app/api/schema';
 import {
   confirmRecovery,
   createWatch,
   deleteWatch,
+  getWatch,
   markWatchRecovered,
   reportTheft,
   setPoliceRef,
@@ -29,6 +31,15 @@ function useCacheWatch(): (watch: Watch) => Watch {
   };
 }
 
+/** A failed write can mean a lost response or a moderator's decision, so the watch is fetched again. */
+function useHandleWatchError(): (error: Error) => void {
+  const queryClient = useQueryClient();
+  return (error) => {
+    showErrorToast(error);
+    void queryClient.invalidateQueries({ queryKey: queryKeys.watches });
+  };
+}
+
 export function useSaveWatch(
   id: string | undefined,
 ): (body: RequestBody<'createWatch'>) => Promise<Watch> {
@@ -38,9 +49,14 @@ export function useSaveWatch(
 
 export function useSubmitWatch(id: string): UseMutationResult<Watch, Error, void> {
   return useMutation({
-    mutationFn: () => submitWatch(id),
+    mutationFn: () =>
+      submitWatch(id).catch((error) => {
+        // After a lost response, the watch is already submitted.
+        if (hasErrorCode(error, 'invalid_transition')) return getWatch(id);
+        throw error;
+      }),
     onSuccess: useCacheWatch(),
-    onError: showErrorToast,
+    onError: useHandleWatchError(),
   });
 }
 
@@ -61,7 +77,7 @@ export function useMarkRecovered(id: string): UseMutationResult<boolean, Error, 
   const runWithReauthentication = useReauthentication();
   return useMutation({
     mutationFn: () => runWithReauthentication(() => markWatchRecovered(id).then(cacheWatch)),
-    onError: showErrorToast,
+    onError: useHandleWatchError(),
   });
 }
 
@@ -69,7 +85,7 @@ export function useConfirmRecovery(id: string): UseMutationResult<Watch, Error, 
   return useMutation({
     mutationFn: () => confirmRecovery(id),
     onSuccess: useCacheWatch(),
-    onError: showErrorToast,
+    onError: useHandleWatchError(),
   });
 }
 
@@ -88,6 +104,6 @@ export function useDeleteWatch(
       showToast('Watch deleted.');
       onDeleted();
     },
-    onError: showErrorToast,
+    onError: useHandleWatchError(),
   });
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { requestPasswordReset } from '@/app/api/accounts';
 import { AccountScreen } from '@/app/components/accounts/AccountScreen';
 import {
   Footnote,
@@ -18,7 +17,7 @@ import { resetConfirmationSchema } from '@/app/schemas/accounts';
 
 export function ResetConfirmationScreen({ route }: ScreenProps<'ResetConfirmation'>): ReactElement {
   const { email } = route.params;
-  const { resetPassword } = useAuthentication();
+  const { requestPasswordReset, resetPassword } = useAuthentication();
   const form = useForm({
     schema: resetConfirmationSchema,
     initialValues: { code: '', password: '' },

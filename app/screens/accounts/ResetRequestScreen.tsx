@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { requestPasswordReset } from '@/app/api/accounts';
 import { AccountScreen } from '@/app/components/accounts/AccountScreen';
 import { EmailField } from '@/app/components/accounts/EmailField';
 import { SubmitButton } from '@/app/components/ui';
+import { useAuthentication } from '@/app/hooks/accounts/useAuthentication';
 import { useForm } from '@/app/hooks/ui/useForm';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { resetRequestSchema } from '@/app/schemas/accounts';
@@ -11,6 +11,7 @@ export function ResetRequestScreen({
   navigation,
   route,
 }: ScreenProps<'ResetRequest'>): ReactElement {
+  const { requestPasswordReset } = useAuthentication();
   const form = useForm({
     schema: resetRequestSchema,
     initialValues: route.params,

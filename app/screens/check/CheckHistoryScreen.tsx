@@ -1,20 +1,27 @@
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { HistoryRow } from '@/app/components/check/HistoryRow';
 import {
   Column,
   Footnote,
+  Header,
   IconButton,
   Row,
   RowGroup,
+  Screen,
   StackScreen,
   StateMessage,
+  TitleBar,
   useConfirmation,
 } from '@/app/components/ui';
 import { getEntryKey, useCheckHistory } from '@/app/hooks/check/useCheckHistory';
+import { useBottomPadding } from '@/app/hooks/ui/useBottomPadding';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { spacing } from '@/app/styles';
 
 export function CheckHistoryScreen({ navigation }: ScreenProps<'CheckHistory'>): ReactElement {
   const { entries, removeEntry, clearEntries } = useCheckHistory();
+  const paddingBottom = useBottomPadding();
   const askConfirmation = useConfirmation();
 
   async function confirmClear(): Promise<void> {
@@ -40,30 +47,40 @@ export function CheckHistoryScreen({ navigation }: ScreenProps<'CheckHistory'>):
     );
   }
   return (
-    <StackScreen
-      title="Recent checks"
-      headerAction={
-        <IconButton icon="trash-outline" label="Clear all checks" onPress={confirmClear} />
-      }
-    >
-      <Footnote>
-        Tap one to check it again. Results aren’t kept, because they can change at any moment.
-      </Footnote>
-      <RowGroup>
-        {entries.map((entry) => (
-          <Row key={getEntryKey(entry)}>
-            <Column fill>
-              <HistoryRow entry={entry} />
-            </Column>
-            <IconButton
-              icon="close"
-              label="Remove from history"
-              variant="muted"
-              onPress={() => removeEntry(entry)}
-            />
-          </Row>
-        ))}
-      </RowGroup>
-    </StackScreen>
+    <Screen>
+      <Header>
+        <TitleBar
+          title="Recent checks"
+          action={
+            <IconButton icon="trash-outline" label="Clear all checks" onPress={confirmClear} />
+          }
+        />
+      </Header>
+      <FlatList
+        data={entries}
+        keyExtractor={getEntryKey}
+        contentContainerStyle={{ gap: spacing.sm, padding: spacing.lg, paddingBottom }}
+        ListHeaderComponent={
+          <Footnote>
+            Tap one to check it again. Results aren’t kept, because they can change at any moment.
+          </Footnote>
+        }
+        renderItem={({ item: entry }) => (
+          <RowGroup>
+            <Row>
+              <Column fill>
+                <HistoryRow entry={entry} />
+              </Column>
+              <IconButton
+                icon="close"
+                label="Remove from history"
+                variant="muted"
+                onPress={() => removeEntry(entry)}
+              />
+            </Row>
+          </RowGroup>
+        )}
+      />
+    </Screen>
   );
 }

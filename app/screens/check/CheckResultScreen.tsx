@@ -55,6 +55,8 @@ export function CheckResultScreen({
 }: ScreenProps<'CheckResult'> | ScreenProps<'Certificate'>): ReactElement {
   // The compared serial is state, not a route parameter, so that a seller's link cannot supply it.
   const [comparedSerial, setComparedSerial] = useState<string>();
+  // The comparison card unmounts during every refetch.
+  const [typedSerial, setTypedSerial] = useState('');
   const liveCheck = useLiveCheck(
     route.name === 'Certificate'
       ? { code: route.params.code, serial: comparedSerial }
@@ -137,7 +139,8 @@ export function CheckResultScreen({
         <SerialComparisonCard
           title="Is it the same watch?"
           message="A certificate can be copied. Enter the serial engraved on the watch in front of you."
-          initialSerial={comparedSerial}
+          initialSerial={typedSerial}
+          onSerialChange={setTypedSerial}
           onCompare={setComparedSerial}
         />
       )}

@@ -16,6 +16,7 @@ import {
 } from '@/app/components/ui';
 import { CATEGORY_LABELS } from '@/app/content/community';
 import { useComments, useThread } from '@/app/hooks/community/useForum';
+import { refetchQueries } from '@/app/hooks/ui/useResource';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useSession } from '@/app/providers/SessionProvider';
 import { formatCount } from '@/app/utils/text';
@@ -71,7 +72,7 @@ export function ThreadScreen({
         ref={list}
         query={{
           ...comments,
-          refetch: () => Promise.all([threadQuery.refetch(), comments.refetch()]),
+          refetch: () => refetchQueries(threadQuery, comments),
         }}
         header={header}
         renderItem={({ item }) => <CommentCard comment={item} />}

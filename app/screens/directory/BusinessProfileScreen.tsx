@@ -9,10 +9,11 @@ import {
   Screen,
   SectionHeader,
   StatusBarBackdrop,
-  useIsScrolled,
 } from '@/app/components/ui';
 import { useStories } from '@/app/hooks/community/useStories';
 import { useListing } from '@/app/hooks/directory/useDirectory';
+import { useIsScrolled } from '@/app/hooks/ui/useIsScrolled';
+import { refetchQueries } from '@/app/hooks/ui/useResource';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { spacing } from '@/app/styles';
 
@@ -46,7 +47,7 @@ export function BusinessProfileScreen({
       <PagedList
         query={{
           ...stories,
-          refetch: () => Promise.all([listingQuery.refetch(), stories.refetch()]),
+          refetch: () => refetchQueries(listingQuery, stories),
         }}
         header={header}
         {...scrollProps}

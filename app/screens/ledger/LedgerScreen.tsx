@@ -1,10 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import {
-  FilterChip,
-  useFilterPicker,
-  type FilterDefinition,
-} from '@/app/components/filters/FilterChip';
+import { FilterChip } from '@/app/components/filters/FilterChip';
 import { LedgerRow } from '@/app/components/ledger/LedgerRow';
 import { LiveIndicator } from '@/app/components/ledger/LiveIndicator';
 import {
@@ -19,7 +15,9 @@ import {
 } from '@/app/components/ui';
 import { useReturnToCheck } from '@/app/hooks/check/useReturnToCheck';
 import { getLedgerModelSource, ledgerBrandSource, useLedger } from '@/app/hooks/ledger/useLedger';
+import { useFilterPicker, type FilterDefinition } from '@/app/hooks/ui/useFilterPicker';
 import { useLedgerFeed } from '@/app/providers/LedgerFeedProvider';
+import { getSerialError } from '@/app/schemas/serial';
 
 /** A new report does not move the rows that the reader is looking at, except at the very top. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 40 };
@@ -52,6 +50,7 @@ export function LedgerScreen(): ReactElement {
   };
   const pickBrand = useFilterPicker(brandFilter);
 
+  const serialError = /\d/.test(filters.q) ? getSerialError(filters.q) : null;
   const emptyState: StateMessageProps =
     filters.q !== '' && filters.brand === ''
       ? {
@@ -64,7 +63,7 @@ export function LedgerScreen(): ReactElement {
       : {
           icon: 'search-outline',
           title: 'No reports found',
-          message: 'This is not proof that a watch is clean. A serial matches only in full.',
+          message: `This is not proof that a watch is clean. ${serialError ?? 'A serial matches only in full.'}`,
           action: { label: 'Run a full check', onPress: () => returnToCheck('serial') },
         };
 

@@ -67,6 +67,13 @@ export function WatchReviewScreen({ navigation, route }: ScreenProps<'WatchRevie
           </Row>
         </Notice>
       )}
+      {review.hasSimilarStolenSerial && (
+        <Notice
+          tone="danger"
+          title="A very similar serial is reported stolen"
+          message="It differs only by O and 0, I and 1, or leading zeros. This may be that watch."
+        />
+      )}
       {activeRegistration && (
         <Notice
           tone="warning"

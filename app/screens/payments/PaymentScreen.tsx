@@ -17,6 +17,7 @@ import { PRODUCTS } from '@/app/content/products';
 import { usePayment } from '@/app/hooks/payments/usePayment';
 import { useIsOnline } from '@/app/hooks/ui/useIsOnline';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { useServices } from '@/app/providers/ServicesProvider';
 
 const SUCCESS_MESSAGES = {
   watch_registration: {
@@ -42,6 +43,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
     targetId,
   );
   const isOnline = useIsOnline();
+  const { supportEmail } = useServices().config;
 
   if (isPaid) {
     return (
@@ -90,7 +92,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
         <Notice
           tone="accent"
           title="You’ve already paid"
-          message="We still have to confirm it. Retry sends your receipt and won’t charge you again."
+          message={`We still have to confirm it. Retry sends your receipt and won’t charge you again. If it keeps failing, write to ${supportEmail}.`}
         />
       )}
       <EngravedCard label={PRODUCTS[purpose].name}>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { changePassword } from '@/app/api/accounts';
 import { Notice, PasswordField, showToast, StackScreen, SubmitButton } from '@/app/components/ui';
+import { useAuthentication } from '@/app/hooks/accounts/useAuthentication';
 import { useDiscardConfirmation } from '@/app/hooks/ui/useDiscardConfirmation';
 import { useForm } from '@/app/hooks/ui/useForm';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { passwordChangeSchema } from '@/app/schemas/accounts';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+  const { changePassword } = useAuthentication();
   const form = useForm({
     schema: passwordChangeSchema,
     initialValues: { currentPassword: '', newPassword: '' },

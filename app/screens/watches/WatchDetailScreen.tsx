@@ -16,7 +16,9 @@ import { RegistrationProgress } from '@/app/components/watches/RegistrationProgr
 import { TheftFollowUp } from '@/app/components/watches/TheftFollowUp';
 import { WatchMainAction } from '@/app/components/watches/WatchMainAction';
 import { WatchStatusNotice } from '@/app/components/watches/WatchStatusNotice';
+import { queryKeys } from '@/app/hooks/queryKeys';
 import { useIsOnline } from '@/app/hooks/ui/useIsOnline';
+import { useRefetchOnFocus } from '@/app/hooks/ui/useRefetchOnFocus';
 import { useOfflineWatches, useWatch } from '@/app/hooks/watches/useWatches';
 import { useWatchMenu } from '@/app/hooks/watches/useWatchMenu';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -32,6 +34,7 @@ function WatchMenuButton({ watch }: { watch: WatchSummary }): ReactElement {
 export function WatchDetailScreen({ route: { params } }: ScreenProps<'WatchDetail'>): ReactElement {
   const isOnline = useIsOnline();
   const watchQuery = useWatch(params.id);
+  useRefetchOnFocus(queryKeys.watch);
   const { data: liveWatch, error, refetch } = watchQuery;
   const offlineWatch = useOfflineWatches()?.watches.find(({ id }) => id === params.id);
   const watch = liveWatch ?? offlineWatch;

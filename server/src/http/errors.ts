@@ -27,7 +27,7 @@ export const ERROR_CATALOG = {
   },
   duplicate_watch: {
     status: 409,
-    message: 'You’ve already added a watch with this brand and serial.',
+    message: 'You’ve already added a watch with this brand and serial. It’s in My Watches.',
   },
   serial_in_use: {
     status: 409,
