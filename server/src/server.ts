@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
 import { startLedgerFeed } from './features/ledger/feed.js';
+import { createAppServer } from './http/app-server.js';
 import { createGracefulClose } from './http/graceful-close.js';
 import { startJobRunner } from './jobs/runner.js';
 import { StartupError } from './utils/startup-error.js';
@@ -22,7 +22,7 @@ export async function startHttpServer(
   entryMiddleware?: RequestHandler[],
 ): Promise<HttpServer> {
   const { PORT, LISTEN_ADDRESS } = dependencies.config;
-  const server = createServer(createApp(dependencies, entryMiddleware));
+  const server = createAppServer(createApp(dependencies, entryMiddleware));
   const closeServer = createGracefulClose(server);
   const ledgerFeed = await startLedgerFeed(server, dependencies);
   try {
