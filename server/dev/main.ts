@@ -22,6 +22,7 @@ await runCommand(async () => {
     config,
     logger,
     pool: await openServerPool(config, logger),
+    checkPool: await openServerPool(config, logger),
     mailer: terminalMailer,
     pushService: createFakePushService(),
     receiptVerifier: fakeReceiptVerifier,

@@ -14,6 +14,8 @@ interface EntryDependencies {
   config: Config;
   logger: Logger;
   pool: pg.Pool;
+  /** With connections of their own, checks do not queue behind sign-ins and uploads. */
+  checkPool: pg.Pool;
   mailer: Mailer;
   pushService: PushService;
   receiptVerifier: ReceiptVerifier;
@@ -29,11 +31,11 @@ export interface Dependencies extends EntryDependencies {
 export async function createDependencies(
   entryDependencies: EntryDependencies,
 ): Promise<Dependencies> {
-  const { config, pool } = entryDependencies;
+  const { config, pool, checkPool } = entryDependencies;
   return {
     ...entryDependencies,
     brandCatalog: await loadBrandCatalog(pool),
-    checkLoaders: createCheckLoaders(pool),
+    checkLoaders: createCheckLoaders(checkPool),
     imageStorage: createImageStorage(config.STORAGE_DIRECTORY),
     rateLimits: createRateLimits(config, pool),
   };

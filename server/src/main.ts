@@ -18,6 +18,7 @@ await runCommand(async () => {
     config,
     logger,
     pool,
+    checkPool: await openServerPool(config, logger),
     mailer: createSmtpMailer(config),
     pushService: createLoggingPushService(pool, logger),
     receiptVerifier: await createStoreReceiptVerifier(config, logger),

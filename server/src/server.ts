@@ -52,7 +52,7 @@ export async function runServer(
   dependencies: Dependencies,
   entryMiddleware?: RequestHandler[],
 ): Promise<void> {
-  const { logger, pool } = dependencies;
+  const { logger, pool, checkPool } = dependencies;
   const terminationSignal = waitForTerminationSignal();
   // Listening comes first: a process that exits on a port in use must not have locked a job.
   const httpServer = await startHttpServer(dependencies, entryMiddleware);
@@ -65,6 +65,6 @@ export async function runServer(
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([httpServer.close(), jobRunner.stop()]);
-  await pool.end();
+  await Promise.all([pool.end(), checkPool.end()]);
   logger.info('server stopped');
 }

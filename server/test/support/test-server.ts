@@ -45,6 +45,7 @@ export async function startTestServer(databaseName: string, options: TestServerO
     config,
     logger,
     pool,
+    checkPool: pool,
     mailer: {
       async sendMail(recipient, content) {
         sentMail.push({ recipient, ...content });
