@@ -5,6 +5,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

@@ -14,7 +14,8 @@ import { seedDatabaseIfEmpty } from './seed/index.js';
 
 await runCommand(async () => {
   const config = loadDevConfig();
-  const logger = createLogger(config);
+  // Request logs would scroll Expo's QR code and the printed mail out of the terminal.
+  const logger = createLogger({ ...config, LOG_LEVEL: 'warn' });
   await createDatabaseIfMissing(decodeURIComponent(new URL(config.DATABASE_URL).pathname.slice(1)));
   await migrateDatabase(config, logger);
 
@@ -28,6 +29,7 @@ await runCommand(async () => {
     receiptVerifier: fakeReceiptVerifier,
   });
   await seedDatabaseIfEmpty(dependencies);
+  console.log(`Starting the server on port ${config.PORT}.`);
   // Only the browser preview needs CORS: Expo serves it from another port.
   await runServer(dependencies, [cors({ exposedHeaders: 'Retry-After', maxAge: 600 })]);
 });

@@ -234,10 +234,7 @@ describe('brand correction', () => {
   });
 });
 
-test('the review warns of a serial that resembles a stolen one', async ({
-  pool,
-  moderator,
-}) => {
+test('the review warns of a serial that resembles a stolen one', async ({ pool, moderator }) => {
   await createStolenWatch(pool, { serial: '5N08T114' });
   const watch = await createWatch(pool, { serial: '5NO8T114', status: 'pending_review' });
 
