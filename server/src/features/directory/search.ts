@@ -2,6 +2,10 @@ import type { BindValue } from '../../db/parameters.js';
 import { buildWordCondition, MIN_TRIGRAM_WORD_LENGTH, splitSearchWords } from '../../db/search.js';
 import { buildNotBlockedCondition } from '../posts/visibility.js';
 
+// In a shorter word a swap often gives another word. In a longer one, similarity tolerates it.
+const MIN_TRANSPOSITION_LENGTH = 4;
+const MAX_TRANSPOSITION_LENGTH = 7;
+
 export interface DirectoryFilter {
   viewerId: string | null;
   searchText: string;
@@ -16,6 +20,18 @@ function splitNameWords(searchText: string): string[] {
   return words.length > 1 ? words.filter((word) => word !== 'and') : words;
 }
 
+/** LIKE patterns for `word` with two adjacent letters swapped, a typo that keeps few trigrams. */
+function listTranspositionPatterns(word: string): string[] {
+  const letters = [...word];
+  if (letters.length < MIN_TRANSPOSITION_LENGTH || letters.length > MAX_TRANSPOSITION_LENGTH) {
+    return [];
+  }
+  return letters.slice(1).map((_letter, index) => {
+    const swappedPair = letters.slice(index, index + 2).reverse();
+    return `%${letters.toSpliced(index, 2, ...swappedPair).join('')}%`;
+  });
+}
+
 function buildNameConditions(searchText: string, bindValue: BindValue): string[] {
   if (searchText === '') return [];
   const words = splitNameWords(searchText);
@@ -28,7 +44,9 @@ function buildNameConditions(searchText: string, bindValue: BindValue): string[]
     if (isUnfinishedAnd) return `(${exactCondition} OR strpos(name, '&') > 0)`;
     if (word.length < MIN_TRIGRAM_WORD_LENGTH) return exactCondition;
     // `%>` is pg_trgm's word similarity operator, which tolerates a typo.
-    return `(${exactCondition} OR search_name %> ${bindValue(word)})`;
+    return `(${exactCondition}
+      OR search_name LIKE ANY (${bindValue(listTranspositionPatterns(word))})
+      OR search_name %> ${bindValue(word)})`;
   });
 }
 
@@ -65,6 +83,7 @@ export function buildDistanceExpression(searchText: string, bindValue: BindValue
       WHEN ' ' || search_name || ' ' LIKE ${bindValue(`% ${word} %`)} THEN 0
       WHEN ' ' || search_name LIKE ${bindValue(`% ${word}%`)} THEN 100
       WHEN search_name LIKE ${bindValue(`%${word}%`)} THEN 200
+      WHEN search_name LIKE ANY (${bindValue(listTranspositionPatterns(word))}) THEN 300
       ELSE 1300 - (1000 * word_similarity(${bindValue(word)}, search_name))::integer
     END`,
   );

@@ -129,3 +129,14 @@ describe('GET /directory/cities', () => {
     expect(cities).toMatchObject([{ name: 'Zürich' }]);
   });
 });
+
+test.for(['wathces', 'kelelr'])(
+  'the swapped letters in "%s" are tolerated',
+  async (q, { pool, visitor }) => {
+    await createBusiness(pool, { name: 'Keller Watches' });
+
+    const { body } = await visitor.get('/directory').query({ q });
+
+    expect(body.items).toContainEqual(expect.objectContaining({ name: 'Keller Watches' }));
+  },
+);
