@@ -12,12 +12,12 @@ import {
 
 export const REG_NUMBER = 'HRB-55102-X';
 
-function targetOwnBusiness(status: string): RequestFactory {
+function prepareOwnBusinessRequest(status: string): RequestFactory {
   return async ({ pool, owner }) =>
     getIdParams(await createBusiness(pool, { owner, status, regNumber: REG_NUMBER }));
 }
 
-async function targetCompleteApplication(context: RequestContext) {
+async function prepareCompleteApplicationRequest(context: RequestContext) {
   const { id } = await createBusiness(context.pool, { owner: context.owner, status: 'applied' });
   await createImage(context, { kind: 'business', business_id: id });
   return {
@@ -25,46 +25,46 @@ async function targetCompleteApplication(context: RequestContext) {
   };
 }
 
-async function targetListing({ pool }: RequestContext) {
+async function prepareListingRequest({ pool }: RequestContext) {
   const profile = { regNumber: REG_NUMBER, website: 'https://dealer.example/', brands: ['Omega'] };
   const { id } = await createBusiness(pool, profile);
   return { params: { id, businessId: id } };
 }
 
 export const businessRequests: RequestFactories = {
-  searchDirectory: extendInput(targetListing, { query: { q: 'hartwell' } }),
-  listCities: targetListing,
-  getListing: targetListing,
-  getBusinessPage: targetListing,
-  followBusiness: targetListing,
+  searchDirectory: extendInput(prepareListingRequest, { query: { q: 'hartwell' } }),
+  listCities: prepareListingRequest,
+  getListing: prepareListingRequest,
+  getBusinessPage: prepareListingRequest,
+  followBusiness: prepareListingRequest,
   async unfollowBusiness(context) {
-    const input = await targetListing(context);
+    const input = await prepareListingRequest(context);
     await createFollow(context.pool, context.owner, input.params);
     return input;
   },
 
-  listOwnBusinesses: targetOwnBusiness('verified'),
+  listOwnBusinesses: prepareOwnBusinessRequest('verified'),
   createBusiness: () => ({ body: { name: 'Vale Watches', regNumber: REG_NUMBER, city: 'Bath' } }),
-  updateBusiness: extendInput(targetOwnBusiness('verified'), {
+  updateBusiness: extendInput(prepareOwnBusinessRequest('verified'), {
     body: { description: 'Vintage chronographs.', website: 'dealer.example', brands: ['Omega'] },
   }),
-  submitApplication: targetCompleteApplication,
-  addDocument: extendInput(targetOwnBusiness('applied'), {
+  submitApplication: prepareCompleteApplicationRequest,
+  addDocument: extendInput(prepareOwnBusinessRequest('applied'), {
     body: { kind: 'identity' },
     file: JPEG_FILE,
   }),
-  deleteDocument: targetCompleteApplication,
-  replaceLogo: extendInput(targetOwnBusiness('verified'), { file: JPEG_FILE }),
+  deleteDocument: prepareCompleteApplicationRequest,
+  replaceLogo: extendInput(prepareOwnBusinessRequest('verified'), { file: JPEG_FILE }),
   async deleteLogo(context) {
     const business = await createBusiness(context.pool, { owner: context.owner });
     await createImage(context, { kind: 'logo', business_id: business.id });
     return getIdParams(business);
   },
 
-  listBusinessReviews: targetOwnBusiness('under_review'),
-  getBusinessReview: targetOwnBusiness('under_review'),
-  approveBusiness: targetOwnBusiness('under_review'),
-  rejectBusiness: extendInput(targetOwnBusiness('under_review'), {
+  listBusinessReviews: prepareOwnBusinessRequest('under_review'),
+  getBusinessReview: prepareOwnBusinessRequest('under_review'),
+  approveBusiness: prepareOwnBusinessRequest('under_review'),
+  rejectBusiness: extendInput(prepareOwnBusinessRequest('under_review'), {
     body: { reason: 'The document is unreadable.' },
   }),
 };

@@ -18,35 +18,35 @@ import {
 
 const reasonInput = { body: { reason: 'Repeated advertising.' } };
 
-async function targetThread({ pool }: RequestContext) {
+async function prepareThreadRequest({ pool }: RequestContext) {
   return { params: { id: (await createComment(pool)).threadId } };
 }
 
-async function targetBlockedAccount({ pool, owner }: RequestContext) {
+async function prepareBlockedAccountRequest({ pool, owner }: RequestContext) {
   const { id: userId } = await createUser(pool);
   await insertBlock(pool, owner.id, userId);
   return { params: { userId } };
 }
 
-async function targetReportedThread({ pool }: RequestContext) {
+async function prepareReportedThreadRequest({ pool }: RequestContext) {
   const thread = await createThread(pool);
   await createContentReport(pool, thread, { note: 'Advertising.' });
   return getIdParams(thread);
 }
 
-async function targetReportedBusinessAccount({ pool }: RequestContext) {
+async function prepareReportedBusinessAccountRequest({ pool }: RequestContext) {
   const account = toAccountTarget((await createBusiness(pool)).owner);
   await createContentReport(pool, account);
   return getIdParams(account);
 }
 
 export const communityRequests: RequestFactories = {
-  listThreads: targetThread,
+  listThreads: prepareThreadRequest,
   createThread: () => ({ body: { category: 'values', title: 'A fair price?', body: 'Full set.' } }),
-  getThread: targetThread,
+  getThread: prepareThreadRequest,
   deleteThread: async ({ pool, owner }) => getIdParams(await createThread(pool, { author: owner })),
-  listComments: targetThread,
-  createComment: extendInput(targetThread, { body: { body: 'Those are service hands.' } }),
+  listComments: prepareThreadRequest,
+  createComment: extendInput(prepareThreadRequest, { body: { body: 'Those are service hands.' } }),
   deleteComment: async ({ pool, owner }) =>
     getIdParams(await createComment(pool, { author: owner })),
 
@@ -61,18 +61,18 @@ export const communityRequests: RequestFactories = {
     );
   },
 
-  listBlockedAccounts: targetBlockedAccount,
+  listBlockedAccounts: prepareBlockedAccountRequest,
   blockAccount: async ({ pool }) => ({ params: { userId: (await createUser(pool)).id } }),
-  unblockAccount: targetBlockedAccount,
+  unblockAccount: prepareBlockedAccountRequest,
   createReport: async ({ pool }) => ({
     body: { targetType: 'thread', targetId: (await createThread(pool)).id, reason: 'spam' },
   }),
 
   getQueueCounts: () => ({}),
-  listReportReviews: targetReportedThread,
-  getReportReview: targetReportedThread,
-  dismissReports: extendInput(targetReportedThread, reasonInput),
-  removeReportedPost: extendInput(targetReportedThread, reasonInput),
-  suspendAccount: extendInput(targetReportedBusinessAccount, reasonInput),
-  revokeVerification: extendInput(targetReportedBusinessAccount, reasonInput),
+  listReportReviews: prepareReportedThreadRequest,
+  getReportReview: prepareReportedThreadRequest,
+  dismissReports: extendInput(prepareReportedThreadRequest, reasonInput),
+  removeReportedPost: extendInput(prepareReportedThreadRequest, reasonInput),
+  suspendAccount: extendInput(prepareReportedBusinessAccountRequest, reasonInput),
+  revokeVerification: extendInput(prepareReportedBusinessAccountRequest, reasonInput),
 };

@@ -27,12 +27,12 @@ function createOwnStolenWatch({ pool, owner }: RequestContext) {
   return createStolenWatch(pool, { owner, serial: getOwnerSerial(owner), policeRef: POLICE_REF });
 }
 
-function targetWatch(insertWatch: typeof createWatch): RequestFactory {
+function prepareWatchRequest(insertWatch: typeof createWatch): RequestFactory {
   return async ({ pool, owner }) =>
     getIdParams(await insertWatch(pool, { owner, serial: getOwnerSerial(owner) }));
 }
 
-function targetWatchWithProof(status: string): RequestFactory {
+function prepareWatchWithProofRequest(status: string): RequestFactory {
   return async (context) => {
     const { pool, owner } = context;
     const { id } = await createWatch(pool, { owner, serial: getOwnerSerial(owner), status });
@@ -40,16 +40,16 @@ function targetWatchWithProof(status: string): RequestFactory {
   };
 }
 
-async function targetStolenWatch(context: RequestContext) {
+async function prepareStolenWatchRequest(context: RequestContext) {
   return getIdParams(await createOwnStolenWatch(context));
 }
 
-async function targetTheftReport(context: RequestContext) {
+async function prepareTheftReportRequest(context: RequestContext) {
   return { params: { id: (await createOwnStolenWatch(context)).theftReportId } };
 }
 
 /** Another user's registration of the owner's stolen watch. */
-async function targetDisputedWatch(context: RequestContext) {
+async function prepareDisputedWatchRequest(context: RequestContext) {
   const { serial } = await createOwnStolenWatch(context);
   return getIdParams(
     await createWatch(context.pool, { serial, status: 'pending_review', isDisputed: true }),
@@ -68,47 +68,52 @@ export const watchRequests: RequestFactories = {
     const { brand, serial } = await createOwnStolenWatch(context);
     return { query: { brand, q: serial } };
   },
-  listLedgerBrands: targetTheftReport,
-  listLedgerModels: targetTheftReport,
-  getLedgerEntry: targetTheftReport,
+  listLedgerBrands: prepareTheftReportRequest,
+  listLedgerModels: prepareTheftReportRequest,
+  getLedgerEntry: prepareTheftReportRequest,
 
-  listWatches: targetStolenWatch,
+  listWatches: prepareStolenWatchRequest,
   createWatch: ({ owner }) => ({
     body: { brand: 'Omega', model: 'Seamaster', serial: getOwnerSerial(owner), year: 1968 },
   }),
-  getWatch: targetStolenWatch,
-  updateWatch: extendInput(targetWatch(createWatch), { body: { model: 'Speedmaster' } }),
-  deleteWatch: targetWatch(createVerifiedWatch),
-  addProof: extendInput(targetWatch(createWatch), { body: { kind: 'photo' }, file: JPEG_FILE }),
-  deleteProof: targetWatchWithProof('draft'),
+  getWatch: prepareStolenWatchRequest,
+  updateWatch: extendInput(prepareWatchRequest(createWatch), { body: { model: 'Speedmaster' } }),
+  deleteWatch: prepareWatchRequest(createVerifiedWatch),
+  addProof: extendInput(prepareWatchRequest(createWatch), {
+    body: { kind: 'photo' },
+    file: JPEG_FILE,
+  }),
+  deleteProof: prepareWatchWithProofRequest('draft'),
   async getImage(context) {
     const watch = await createOwnStolenWatch(context);
     return { params: { id: await createImage(context, { kind: 'papers', watch_id: watch.id }) } };
   },
-  submitWatch: targetWatchWithProof('draft'),
+  submitWatch: prepareWatchWithProofRequest('draft'),
   async recordPayment({ pool, owner }) {
     const { id: targetId } = await createWatch(pool, { owner, status: 'pending_payment' });
     const receipt = `dev-approved:${randomUUID()}`;
     return { body: { purpose: 'watch_registration', targetId, status: 'succeeded', receipt } };
   },
-  reportTheft: extendInput(targetWatch(createVerifiedWatch), {
+  reportTheft: extendInput(prepareWatchRequest(createVerifiedWatch), {
     body: { stolenOn: '2024-03-01', region: 'Paris, France', policeRef: POLICE_REF },
   }),
-  setPoliceRef: extendInput(targetWatch(createStolenWatch), { body: { policeRef: POLICE_REF } }),
-  markWatchRecovered: targetStolenWatch,
-  confirmRecovery: targetWatch(createRecoveredWatch),
+  setPoliceRef: extendInput(prepareWatchRequest(createStolenWatch), {
+    body: { policeRef: POLICE_REF },
+  }),
+  markWatchRecovered: prepareStolenWatchRequest,
+  confirmRecovery: prepareWatchRequest(createRecoveredWatch),
 
-  listWatchReviews: targetDisputedWatch,
-  getWatchReview: targetDisputedWatch,
+  listWatchReviews: prepareDisputedWatchRequest,
+  getWatchReview: prepareDisputedWatchRequest,
   async compareProofSerial(context) {
     return {
-      ...(await targetDisputedWatch(context)),
+      ...(await prepareDisputedWatchRequest(context)),
       body: { serial: getOwnerSerial(context.owner) },
     };
   },
-  correctWatchBrand: extendInput(targetDisputedWatch, { body: { brand: 'Rolex' } }),
-  approveWatch: extendInput(targetWatchWithProof('pending_review'), { body: {} }),
-  rejectWatch: extendInput(targetDisputedWatch, reasonInput),
-  revokeRegistration: extendInput(targetWatch(createVerifiedWatch), reasonInput),
-  closeTheftReport: extendInput(targetTheftReport, reasonInput),
+  correctWatchBrand: extendInput(prepareDisputedWatchRequest, { body: { brand: 'Rolex' } }),
+  approveWatch: extendInput(prepareWatchWithProofRequest('pending_review'), { body: {} }),
+  rejectWatch: extendInput(prepareDisputedWatchRequest, reasonInput),
+  revokeRegistration: extendInput(prepareWatchRequest(createVerifiedWatch), reasonInput),
+  closeTheftReport: extendInput(prepareTheftReportRequest, reasonInput),
 };
