@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BrandPickerSheet } from '@/app/components/brands/BrandPickerSheet';
-import { Chip, FieldFrame, Row } from '@/app/components/ui';
+import { Chip, ChipGroup, FieldFrame } from '@/app/components/ui';
 import { useOverlay } from '@/app/providers/OverlayProvider';
 import { MAX_BRAND_COUNT } from '@/app/schemas/businesses';
 
@@ -26,7 +26,7 @@ export function BrandListField({ brands, error, onChange }: BrandListFieldProps)
       hint={`Up to ${MAX_BRAND_COUNT}. Buyers can filter the directory by brand.`}
       error={error}
     >
-      <Row wrap style={{ rowGap: 0 }}>
+      <ChipGroup>
         {brands.map((brand) => (
           <Chip
             key={brand}
@@ -40,7 +40,7 @@ export function BrandListField({ brands, error, onChange }: BrandListFieldProps)
         {brands.length < MAX_BRAND_COUNT && (
           <Chip label="Add brand" trailingIcon="add" onPress={addBrand} />
         )}
-      </Row>
+      </ChipGroup>
     </FieldFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Decision } from '@/app/api/moderation';
-import { Chip, Row, Sheet, SubmitButton, TextField } from '@/app/components/ui';
+import { Chip, ChipGroup, Sheet, SubmitButton, TextField } from '@/app/components/ui';
 import { DECISION_WORDING } from '@/app/content/decisions';
 import { useForm } from '@/app/hooks/ui/useForm';
 import { decisionSchema } from '@/app/schemas/community';
@@ -39,7 +39,7 @@ export function DecisionSheet({ decision, onSubmit, onDismiss }: DecisionSheetPr
         characterLimit={MAX_LENGTHS.reason}
         {...form.getInputProps('reason')}
       />
-      <Row wrap style={{ rowGap: 0 }}>
+      <ChipGroup>
         {commonReasons.map((reason) => (
           <Chip
             key={reason}
@@ -47,7 +47,7 @@ export function DecisionSheet({ decision, onSubmit, onDismiss }: DecisionSheetPr
             onPress={() => form.setValue('reason', `${form.values.reason} ${reason}`.trim())}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Sheet>
   );
 }

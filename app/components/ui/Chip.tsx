@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, useColors } from '@/app/styles';
 import { Icon, type IconName } from './Icon';
@@ -56,7 +56,17 @@ export function Chip({
   );
 }
 
+/** Wraps chips onto several lines. Their touch targets already separate the lines. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap style={styles.group}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  group: { rowGap: 0 },
   chip: {
     minHeight: 36,
     maxWidth: 260,

@@ -1,25 +1,21 @@
 import { Image as LocalImage } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SuspensionNotice } from '@/app/components/community/SuspensionNotice';
+import { ComposerScreen } from '@/app/components/community/ComposerScreen';
 import { PhotoCard } from '@/app/components/photos/PhotoCard';
 import { RemovePhotoButton } from '@/app/components/photos/PhotoTiles';
-import { showToast, StackScreen, SubmitButton, TextField } from '@/app/components/ui';
+import { showToast, TextField } from '@/app/components/ui';
 import { SERIAL_REMINDER } from '@/app/content/community';
 import { usePostStory } from '@/app/hooks/community/useStories';
 import { usePhotoPicker } from '@/app/hooks/photos/usePhotoPicker';
 import { useDiscardConfirmation } from '@/app/hooks/ui/useDiscardConfirmation';
 import { useForm } from '@/app/hooks/ui/useForm';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { useSession } from '@/app/providers/SessionProvider';
 import { storySchema } from '@/app/schemas/community';
 import { MAX_LENGTHS } from '@/app/schemas/text';
 import { radius } from '@/app/styles';
 
-const TITLE = 'New story';
-
 export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactElement {
-  const suspension = useSession().user?.suspension;
   const pickPhoto = usePhotoPicker();
   const postStory = usePostStory();
   const form = useForm({
@@ -34,19 +30,8 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactEl
   const { photoUri } = form.values;
   useDiscardConfirmation(form.hasUnsavedEdits);
 
-  if (suspension)
-    return (
-      <StackScreen title={TITLE} isModal>
-        <SuspensionNotice suspension={suspension} />
-      </StackScreen>
-    );
   return (
-    <StackScreen
-      title={TITLE}
-      isModal
-      gap="lg"
-      footer={<SubmitButton form={form} label="Post story" />}
-    >
+    <ComposerScreen title="New story" form={form} submitLabel="Post story">
       <TextField
         label="Story"
         placeholder="New stock, a market update, an event…"
@@ -71,7 +56,7 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactEl
           </View>
         )}
       </PhotoCard>
-    </StackScreen>
+    </ComposerScreen>
   );
 }
 

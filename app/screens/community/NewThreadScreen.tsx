@@ -1,27 +1,15 @@
 import type { ReactElement } from 'react';
-import { SuspensionNotice } from '@/app/components/community/SuspensionNotice';
-import {
-  Chip,
-  FieldFrame,
-  Notice,
-  Row,
-  StackScreen,
-  SubmitButton,
-  TextField,
-} from '@/app/components/ui';
+import { ComposerScreen } from '@/app/components/community/ComposerScreen';
+import { Chip, ChipGroup, FieldFrame, Notice, TextField } from '@/app/components/ui';
 import { CATEGORY_LABELS, SERIAL_REMINDER, THREAD_CATEGORIES } from '@/app/content/community';
 import { usePostThread } from '@/app/hooks/community/useForum';
 import { useDiscardConfirmation } from '@/app/hooks/ui/useDiscardConfirmation';
 import { useForm } from '@/app/hooks/ui/useForm';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { useSession } from '@/app/providers/SessionProvider';
 import { threadSchema } from '@/app/schemas/community';
 import { MAX_LENGTHS } from '@/app/schemas/text';
 
-const TITLE = 'New thread';
-
 export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>): ReactElement {
-  const suspension = useSession().user?.suspension;
   const postThread = usePostThread();
   const form = useForm({
     schema: threadSchema,
@@ -33,21 +21,10 @@ export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>): React
   });
   useDiscardConfirmation(form.hasUnsavedEdits);
 
-  if (suspension)
-    return (
-      <StackScreen title={TITLE} isModal>
-        <SuspensionNotice suspension={suspension} />
-      </StackScreen>
-    );
   return (
-    <StackScreen
-      title={TITLE}
-      isModal
-      gap="lg"
-      footer={<SubmitButton form={form} label="Post thread" />}
-    >
+    <ComposerScreen title="New thread" form={form} submitLabel="Post thread">
       <FieldFrame label="Category">
-        <Row wrap style={{ rowGap: 0 }}>
+        <ChipGroup>
           {THREAD_CATEGORIES.map((category) => (
             <Chip
               key={category}
@@ -56,7 +33,7 @@ export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>): React
               onPress={() => form.setValue('category', category)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FieldFrame>
       <TextField
         label="Title"
@@ -72,6 +49,6 @@ export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>): React
         {...form.getInputProps('body')}
       />
       <Notice tone="accent" icon="eye-off" message={SERIAL_REMINDER} />
-    </StackScreen>
+    </ComposerScreen>
   );
 }
