@@ -63,8 +63,10 @@ export function editBusiness(
     }
 
     await updateBusiness(transaction, editedBusiness);
-    const brands = editedBusiness.brands.map((name) => brandCatalog.resolveBrand(name));
-    await replaceBusinessBrands(transaction, business.id, brands);
+    if (changes.brands) {
+      const brands = changes.brands.map((name) => brandCatalog.resolveBrand(name));
+      await replaceBusinessBrands(transaction, business.id, brands);
+    }
     return requireResource(await findBusiness(transaction, business.id));
   });
 }
